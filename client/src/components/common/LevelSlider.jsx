@@ -1,0 +1,36 @@
+import Slider from '@react-native-community/slider';
+import {StyleSheet} from 'react-native';
+import {colors, sizes} from '../../theme';
+
+/** A slider, from 0 to 1 by default, named `label`. Other props go to `Slider`. */
+const LevelSlider = ({
+  label,
+  value,
+  minimumValue = 0,
+  maximumValue = 1,
+  step = 0.01,
+  style,
+  ...props
+}) => (
+  <Slider
+    accessibilityLabel={label}
+    aria-valuemin={minimumValue}
+    aria-valuemax={maximumValue}
+    aria-valuenow={value}
+    value={value}
+    minimumValue={minimumValue}
+    maximumValue={maximumValue}
+    step={step}
+    minimumTrackTintColor={colors.blue}
+    maximumTrackTintColor={colors.border}
+    thumbTintColor={colors.text}
+    style={[styles.slider, style]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  slider: {height: sizes.touchTarget},
+});
+
+export default LevelSlider;
