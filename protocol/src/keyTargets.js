@@ -2,7 +2,8 @@
 export const getTargetUserIds = key =>
   key.targetUserId ? [key.targetUserId] : key.targetUserIds;
 
-const serializeTargets = key =>
+/** Returns a string that is equal for keys with the same targets, in any order. */
+export const serializeTargets = key =>
   [...key.targetChannelIds, ...getTargetUserIds(key)].sort().join();
 
 /** Whether two versions of a key reach the same channels and users, in any order. */

@@ -1,0 +1,3 @@
+export const createPanelRequests = http => ({
+  getPanel: async () => (await http.get('/panel')).data,
+});

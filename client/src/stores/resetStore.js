@@ -1,0 +1,2 @@
+export const resetStore = store =>
+  store.setState(store.getInitialState(), true);
