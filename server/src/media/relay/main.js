@@ -1,0 +1,4 @@
+import {runSupervisedChild} from '../supervisedChild.js';
+import {startRelayService} from './relayService.js';
+
+runSupervisedChild(startRelayService);

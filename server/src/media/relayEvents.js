@@ -1,0 +1,13 @@
+import {ChildEvent} from './childSupervisor.js';
+
+export const RelayEvent = Object.freeze({
+  ...ChildEvent,
+  /** `{peerId}` */
+  PEER_CONNECTED: 'peerConnected',
+  /** `{peerId, reason}`: the connection ended for a reason other than `closePeer`. */
+  PEER_CLOSED: 'peerClosed',
+  /** `{sourceId, hasSignal}`; a source starts without signal. */
+  SIGNAL_CHANGED: 'signalChanged',
+  /** `{tapId, sourceId, sequenceNumber, timestamp, payload, receivedAt}`, in epoch milliseconds. */
+  TAP_PACKET: 'tapPacket',
+});

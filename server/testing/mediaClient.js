@@ -1,0 +1,116 @@
+import {createNativeConnection} from '../src/media/nativeConnection.js';
+import {
+  FRAME_DURATION_MS,
+  MUTED_AUDIO_LEVEL,
+  OPUS_SILENCE_FRAME,
+  parseRtpPacket,
+} from '../src/media/rtp/rtpPacket.js';
+import {FIRST_SLOT_SSRC} from '../src/media/rtp/slotSsrc.js';
+import {
+  readLocalTransport,
+  writeNativeSdp,
+} from '../src/media/sdp/transportSdp.js';
+import {createPacketizer, loadTone, startFrameClock} from './opusTone.js';
+import {createToneMeter} from './toneMeter.js';
+import {waitUntil} from './waitUntil.js';
+
+// The packet rate of a disabled microphone track with DTX.
+const MUTED_PACKET_INTERVAL_MS = 200;
+
+/**
+ * The media side of an app, without a browser, on loopback. It sends muted frames while idle.
+ *
+ * @param {object} [options]
+ * @param {(packet: object, slotIndex: number) => void} [options.onPacket] Receives each downlink
+ *   packet as `parseRtpPacket` returns it.
+ */
+export function createMediaClient({onPacket} = {}) {
+  const createdAtMs = performance.now();
+  const toneMeter = createToneMeter();
+  const buildPacket = createPacketizer();
+  let state = 'connecting';
+  let mutedTimer;
+  let frameClock = null;
+  let lastFrameIndex = 0;
+
+  const connection = createNativeConnection({
+    configuration: {bindAddress: '127.0.0.1'},
+    onOpen() {
+      state = 'connected';
+      mutedTimer = setInterval(sendMutedFrame, MUTED_PACKET_INTERVAL_MS);
+      sendMutedFrame();
+    },
+    onMessage(message) {
+      const packet = parseRtpPacket(message);
+      if (packet) {
+        toneMeter.addPacket(packet);
+        onPacket?.(packet, packet.ssrc - FIRST_SLOT_SSRC);
+      }
+    },
+    onEnd: close,
+  });
+
+  const getNextFrameIndex = () =>
+    Math.max(
+      lastFrameIndex + 1,
+      Math.round((performance.now() - createdAtMs) / FRAME_DURATION_MS),
+    );
+
+  function sendFrame(payload, frameIndex, audioLevel) {
+    lastFrameIndex = frameIndex;
+    connection.sendPacket(buildPacket(payload, frameIndex, audioLevel));
+  }
+
+  function sendMutedFrame() {
+    if (frameClock === null) {
+      sendFrame(OPUS_SILENCE_FRAME, getNextFrameIndex(), MUTED_AUDIO_LEVEL);
+    }
+  }
+
+  function startPayloads(getPayload) {
+    frameClock?.close();
+    if (state !== 'closed') {
+      const firstIndex = getNextFrameIndex();
+      frameClock = startFrameClock(index =>
+        sendFrame(getPayload(firstIndex + index), firstIndex + index),
+      );
+    }
+  }
+
+  function stopTone() {
+    frameClock?.close();
+    frameClock = null;
+    sendMutedFrame();
+  }
+
+  function close() {
+    state = 'closed';
+    clearInterval(mutedTimer);
+    frameClock?.close();
+    connection.close();
+  }
+
+  return {
+    answerOffer: sdp =>
+      connection.answerOffer(writeNativeSdp(readLocalTransport(sdp))),
+
+    async waitUntilConnected() {
+      await waitUntil(() => state !== 'connecting', {
+        description: 'the media connection to open',
+      });
+      if (state === 'closed') {
+        throw new Error('The media connection is closed');
+      }
+    },
+
+    isConnected: () => state === 'connected',
+    startTone: frequencyHz => startPayloads(loadTone(frequencyHz)),
+    /** Sends `getPayload(frameIndex)` every 20 ms until `stopTone()`. */
+    startPayloads,
+    stopTone,
+    /** Encrypts and sends any bytes, for tests of malformed packets and floods. */
+    sendPacket: connection.sendPacket,
+    measureToneDb: toneMeter.measureToneDb,
+    close,
+  };
+}
