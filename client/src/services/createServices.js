@@ -9,6 +9,12 @@ import {createMeterService} from './audio/meterService';
 import {createMicrophoneService} from './audio/microphoneService';
 import {createMixerService} from './audio/mixerService';
 import {createTalkService} from './audio/talkService';
+import {createAudioRouteService} from './device/audioRouteService';
+import {createAudioSessionService} from './device/audioSessionService';
+import {createBackgroundStatusService} from './device/backgroundStatusService';
+import {createConnectionBreadcrumbService} from './device/connectionBreadcrumbService';
+import {createPttButtonService} from './device/pttButtonService';
+import {createVoxService} from './device/voxService';
 import {createNoticeService} from './noticeService';
 import {createPanelService} from './panelService';
 import {createPanelSyncService} from './panelSyncService';
@@ -28,6 +34,12 @@ const ACCOUNT_SERVICE_FACTORIES = {
   presence: createPresenceService,
   panelSync: createPanelSyncService,
   panel: createPanelService,
+  audioRoute: createAudioRouteService,
+  audioSession: createAudioSessionService,
+  backgroundStatus: createBackgroundStatusService,
+  connectionBreadcrumbs: createConnectionBreadcrumbService,
+  pttButton: createPttButtonService,
+  vox: createVoxService,
 };
 
 /** Builds the app's services on the adapters in `platform`. */
