@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod 4 uses `export * as name`, which the preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod 4 uses `export * as name`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['transform-inline-environment-variables', {include: ['SENTRY_DSN']}],
+  ],
 };

@@ -1,0 +1,4 @@
+/** Returns one unsubscribe function for several React Native event subscriptions. */
+export function combineSubscriptions(subscriptions) {
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
