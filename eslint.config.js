@@ -18,7 +18,7 @@ export default [
     files: ['**/*.{js,jsx,cjs}'],
     languageOptions: {
       ecmaVersion: 'latest',
-      globals: globals.es2025,
+      globals: {...globals.es2025, performance: 'readonly'},
       parserOptions: {
         ecmaFeatures: {jsx: true},
         requireConfigFile: false,

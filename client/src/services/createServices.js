@@ -15,6 +15,9 @@ import {createBackgroundStatusService} from './device/backgroundStatusService';
 import {createConnectionBreadcrumbService} from './device/connectionBreadcrumbService';
 import {createPttButtonService} from './device/pttButtonService';
 import {createVoxService} from './device/voxService';
+import {createCallService} from './callService';
+import {createChatService} from './chat/chatService';
+import {createLocationService} from './locationService';
 import {createNoticeService} from './noticeService';
 import {createPanelService} from './panelService';
 import {createPanelSyncService} from './panelSyncService';
@@ -34,6 +37,9 @@ const ACCOUNT_SERVICE_FACTORIES = {
   presence: createPresenceService,
   panelSync: createPanelSyncService,
   panel: createPanelService,
+  chat: createChatService,
+  calls: createCallService,
+  location: createLocationService,
   audioRoute: createAudioRouteService,
   audioSession: createAudioSessionService,
   backgroundStatus: createBackgroundStatusService,

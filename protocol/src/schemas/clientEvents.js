@@ -5,9 +5,11 @@ import {LIMITS} from '../limits.js';
 import {messageInputSchema} from './chat.js';
 import {idSchema, limitText} from './primitives.js';
 
+// The length is checked first, so that an oversized array is refused without visiting its items.
 const keyIdsSchema = z
-  .array(z.union([z.literal(REPLY_KEY_ID), idSchema]))
-  .max(LIMITS.maxKeysPerPanel + 1);
+  .array(z.unknown())
+  .max(LIMITS.maxKeysPerPanel + 1)
+  .pipe(z.array(z.union([z.literal(REPLY_KEY_ID), idSchema])));
 
 export const locationLabelSchema = limitText(
   z.string().trim(),
@@ -17,7 +19,7 @@ export const locationLabelSchema = limitText(
 
 export const clientEventSchemas = Object.freeze({
   [ClientEvent.TALK_START]: z.object({
-    keyIds: keyIdsSchema.min(1),
+    keyIds: keyIdsSchema.check(z.minLength(1)),
     panelVersion: z.int(),
     replyUserId: idSchema.optional(),
   }),
