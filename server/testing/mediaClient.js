@@ -17,21 +17,17 @@ import {waitUntil} from './waitUntil.js';
 // The packet rate of a disabled microphone track with DTX.
 const MUTED_PACKET_INTERVAL_MS = 200;
 
-/**
- * The media side of an app, without a browser, on loopback. It sends muted frames while idle.
- *
- * @param {object} [options]
- * @param {(packet: object, slotIndex: number) => void} [options.onPacket] Receives each downlink
- *   packet as `parseRtpPacket` returns it.
- */
-export function createMediaClient({onPacket} = {}) {
+/** The media side of an app, without a browser, on loopback. It sends muted frames while idle. */
+export function createMediaClient() {
   const createdAtMs = performance.now();
   const toneMeter = createToneMeter();
   const buildPacket = createPacketizer();
   let state = 'connecting';
   let mutedTimer;
+  let packetListener;
   let frameClock = null;
   let lastFrameIndex = 0;
+  let receivedPacketCount = 0;
 
   const connection = createNativeConnection({
     configuration: {bindAddress: '127.0.0.1'},
@@ -41,10 +37,11 @@ export function createMediaClient({onPacket} = {}) {
       sendMutedFrame();
     },
     onMessage(message) {
+      receivedPacketCount += 1;
       const packet = parseRtpPacket(message);
       if (packet) {
         toneMeter.addPacket(packet);
-        onPacket?.(packet, packet.ssrc - FIRST_SLOT_SSRC);
+        packetListener?.(packet, packet.ssrc - FIRST_SLOT_SSRC);
       }
     },
     onEnd: close,
@@ -104,12 +101,18 @@ export function createMediaClient({onPacket} = {}) {
     },
 
     isConnected: () => state === 'connected',
+    /** Counts RTCP too, so it grows while the connection is alive and silent. */
+    getReceivedPacketCount: () => receivedPacketCount,
     startTone: frequencyHz => startPayloads(loadTone(frequencyHz)),
     /** Sends `getPayload(frameIndex)` every 20 ms until `stopTone()`. */
     startPayloads,
     stopTone,
     /** Encrypts and sends any bytes, for tests of malformed packets and floods. */
     sendPacket: connection.sendPacket,
+    /** `listener(packet, slotIndex)` receives each downlink packet as `parseRtpPacket` returns it. */
+    setPacketListener(listener) {
+      packetListener = listener;
+    },
     measureToneDb: toneMeter.measureToneDb,
     close,
   };

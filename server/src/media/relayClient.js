@@ -2,7 +2,7 @@ import {EventEmitter} from 'node:events';
 import {ErrorCode} from '@cuedial/protocol';
 import {superviseChild} from './childSupervisor.js';
 import {RelayEvent} from './relayEvents.js';
-import {readIngestOffer, writeIngestAnswer} from './sdp/ingestSdp.js';
+import {writeIngestAnswer} from './sdp/ingestSdp.js';
 import {readPeerAnswer, writePeerOffer} from './sdp/peerSdp.js';
 import {readLocalTransport, writeNativeSdp} from './sdp/transportSdp.js';
 
@@ -81,9 +81,8 @@ export async function startRelay({
 
     closePeer: closeSource,
 
-    /** Resolves to the answer. A valid offer replaces the ingest that `sourceId` already has. */
-    async createIngest(sourceId, offerSdp) {
-      const offer = readIngestOffer(offerSdp);
+    /** Answers a result of `readIngestOffer`, replacing any ingest that `sourceId` has. */
+    async createIngest(sourceId, offer) {
       sourceIds.add(sourceId);
       const localSdp = await child.callMethod('createIngest', {
         sourceId,

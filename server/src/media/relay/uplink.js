@@ -1,12 +1,12 @@
+import {createTokenBucket} from '../../tokenBucket.js';
 import {createInboundStream} from '../rtp/inboundStream.js';
 import {buildReceiverReport} from '../rtp/receiverReport.js';
 import {parseRtpPacket} from '../rtp/rtpPacket.js';
-import {createTokenBucket} from './tokenBucket.js';
 
 // Admits 10 ms frames. The burst is small because each packet is multiplied by its listeners.
-const AUDIO_LIMIT = {ratePerSecond: 120, capacity: 20};
+const AUDIO_LIMIT = {refillPerSecond: 120, capacity: 20};
 // Decryption costs CPU even for a dropped packet, so a sender above this limit is disconnected.
-const FLOOD_LIMIT = {ratePerSecond: 500, capacity: 1000};
+const FLOOD_LIMIT = {refillPerSecond: 500, capacity: 1000};
 
 export const PEER_PROFILE = Object.freeze({
   signalTimeoutMs: 2000,
@@ -55,7 +55,7 @@ export function createUplink({
   return {
     receiveMessage(message, nowMs) {
       counters.receivedPacketCount += 1;
-      if (!floodBucket.takeToken(nowMs)) {
+      if (!floodBucket.takeTokens(1, nowMs)) {
         onFlood();
         return;
       }
@@ -70,7 +70,7 @@ export function createUplink({
       }
       if (stallDetector.hasBacklog(nowMs)) {
         counters.stalePacketCount += 1;
-      } else if (audioBucket.takeToken(nowMs)) {
+      } else if (audioBucket.takeTokens(1, nowMs)) {
         onFrame(stream.readFrame(packet, nowMs), nowMs);
       } else {
         counters.rateLimitedPacketCount += 1;

@@ -63,6 +63,8 @@ export function writeIngestAnswer(
             mid,
             payloadType,
             direction: 'recvonly',
+            // A browser's default of 32 kbit/s is meant for speech.
+            formatParameters: ['maxaveragebitrate=64000'],
           })
         : {type, port: 0, protocol, payloads, mid};
     }),
