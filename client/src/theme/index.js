@@ -4,6 +4,7 @@
  */
 export const colors = Object.freeze({
   background: '#000000',
+  inert: '#111111',
   surface: '#1a1a1a',
   tile: '#222222',
   button: '#2b2b2b',
@@ -13,6 +14,7 @@ export const colors = Object.freeze({
 
   text: '#ffffff',
   secondaryText: '#b0b0b0',
+  inertText: '#8a8a8a',
   inverseText: '#000000',
 
   blue: '#3b82f6',
@@ -75,3 +77,35 @@ export const typography = Object.freeze({
 
 /** Largest system font scale for text inside a control whose size is fixed. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
+
+const createKeyColors = (fill, border, status, label = colors.text) => ({
+  fill,
+  border,
+  status,
+  label,
+});
+
+/** The colours of a key surface and its text, by `KeyTone`. */
+export const keyColors = Object.freeze({
+  idle: createKeyColors(colors.button, colors.border, colors.secondaryText),
+  inert: createKeyColors(
+    colors.inert,
+    colors.button,
+    colors.inertText,
+    colors.inertText,
+  ),
+  armed: createKeyColors(colors.blueSurface, colors.blue, colors.blueText),
+  live: createKeyColors(colors.red, colors.redText, colors.text),
+  groupLive: createKeyColors(colors.redSurface, colors.red, colors.redText),
+  listening: createKeyColors(
+    colors.greenSurface,
+    colors.greenBorder,
+    colors.secondaryText,
+  ),
+  tally: createKeyColors(
+    colors.greenSurface,
+    colors.greenText,
+    colors.greenText,
+  ),
+  alert: createKeyColors(colors.amberSurface, colors.amber, colors.amber),
+});

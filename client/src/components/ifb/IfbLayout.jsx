@@ -1,0 +1,36 @@
+import {StyleSheet, View} from 'react-native';
+import {useFormFactor} from '../../hooks/useFormFactor';
+import {spacing} from '../../theme';
+import IfbReplyKey from './IfbReplyKey';
+import ProgramCard from './ProgramCard';
+import TalkerCard from './TalkerCard';
+
+const IfbLayout = ({panel, toolbar}) => {
+  const {isLandscape} = useFormFactor();
+  return isLandscape ? (
+    <View style={[styles.group, styles.row]}>
+      <View style={styles.group}>
+        <TalkerCard />
+        <ProgramCard panel={panel} />
+      </View>
+      <View style={styles.group}>
+        {toolbar}
+        <IfbReplyKey />
+      </View>
+    </View>
+  ) : (
+    <View style={styles.group}>
+      {toolbar}
+      <TalkerCard />
+      <ProgramCard panel={panel} />
+      <IfbReplyKey />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  group: {flex: 1, gap: spacing.sm},
+  row: {flexDirection: 'row'},
+});
+
+export default IfbLayout;

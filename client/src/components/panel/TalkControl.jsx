@@ -1,0 +1,49 @@
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {useServices} from '../../hooks/useServices';
+import {useTalkGesture} from '../../hooks/useTalkGesture';
+import {getActivationProps} from './activationProps';
+
+/**
+ * The touch surface of everything that opens the microphone. `isDisabled` is only reported to
+ * screen readers: the talk service decides whether a press opens anything.
+ */
+const TalkControl = ({
+  controlId,
+  label,
+  valueText,
+  isOpen,
+  isDisabled,
+  shouldAcceptTouch,
+  simultaneousWith,
+  touchAction,
+  style,
+  children,
+}) => {
+  const {talk} = useServices();
+  const gesture = useTalkGesture(controlId, {
+    shouldAcceptTouch,
+    simultaneousWith,
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction={touchAction}>
+      <View
+        {...getActivationProps(() => talk.toggleControl(controlId))}
+        aria-label={label}
+        aria-valuetext={valueText}
+        aria-selected={isOpen}
+        aria-disabled={isDisabled}
+        style={[styles.surface, style]}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  // A touch must not target a child, which a state change could unmount during the hold.
+  surface: {pointerEvents: 'box-only'},
+});
+
+export default TalkControl;
