@@ -3,6 +3,6 @@ module.exports = {
   roots: ['<rootDir>/src'],
   transform: {'\\.jsx$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|uuid))',
+    'node_modules/(?!(@?react-native|@react-navigation|@sentry|uuid))',
   ],
 };

@@ -16,7 +16,7 @@ const shouldMuteOutput = route =>
  * Keeps audio on the preferred route. A lost headset closes talk, and mutes a talent's output until
  * a headset returns or they select the loudspeaker.
  */
-export const createAudioRouteService = ({platform, talk, notices}) => {
+export const createAudioRouteService = ({platform, talk}) => {
   const {audioSession, crashReporter} = platform;
   let enumerationEndMs = null;
   let subscriptions = [];
@@ -58,15 +58,11 @@ export const createAudioRouteService = ({platform, talk, notices}) => {
       talk.closeForSafety(ClosureReason.HEADSET_DISCONNECTED);
     }
     updateSettings({route: preferredRoute});
-    const isOutputMuted = shouldMuteOutput(route);
-    useAudioStore.setState({route, availableRoutes, isOutputMuted});
-    if (isHeadsetLost && isOutputMuted && !previous.isInterrupted) {
-      notices.showNotice({
-        title: 'Headset disconnected',
-        detail: 'Sound is muted. Reconnect it or choose the loudspeaker.',
-        tone: 'warning',
-      });
-    }
+    useAudioStore.setState({
+      route,
+      availableRoutes,
+      isOutputMuted: shouldMuteOutput(route),
+    });
     applyPreferredRoute();
   };
 
