@@ -1,0 +1,96 @@
+import {
+  ErrorCode,
+  ProtocolError,
+  ServerEvent,
+  SessionRevokedReason,
+} from '@cuedial/protocol';
+import {createMultimap} from '../../media/routing/multimap.js';
+import {assertAdministrator} from '../sessionService.js';
+
+/** Longer than any handshake: the database timeouts end one well before this. */
+const REVOCATION_RETENTION_MS = 120_000;
+
+/**
+ * Decides which sockets may connect, and disconnects those whose session is revoked.
+ * A client is `{session, emit(event, payload), disconnect()}`.
+ */
+export const createAdmission = ({sessions, panels}) => {
+  const clientsByUserId = createMultimap();
+  // A handshake reads the database before its socket is registered. These two maps hold the
+  // revocations and panel edits that were committed in between.
+  const reasonsByRevokedSessionId = new Map();
+  const panelsByUserId = new Map();
+
+  const revokeClient = (client, reason) => {
+    client.emit(ServerEvent.SESSION_REVOKED, {reason});
+    client.disconnect();
+  };
+
+  const storePanel = panel => {
+    if (panel.version > (panelsByUserId.get(panel.userId)?.version ?? -1)) {
+      panelsByUserId.set(panel.userId, panel);
+    }
+  };
+
+  return {
+    storePanel,
+    getPanel: userId => panelsByUserId.get(userId),
+    removePanel: userId => panelsByUserId.delete(userId),
+
+    /** Returns the session of an app handshake, after revoking the account's earlier ones. */
+    async authenticateApp(token) {
+      const session = await sessions.authenticateToken(token);
+      if (session.client !== 'app') {
+        throw new ProtocolError(
+          ErrorCode.FORBIDDEN,
+          'A console session cannot connect as an app',
+        );
+      }
+      await sessions.claimAppSession(session);
+      storePanel(await panels.getPanel(session.user.id));
+      return session;
+    },
+
+    async authenticateConsole(token) {
+      const session = await sessions.authenticateToken(token);
+      assertAdministrator(session.user);
+      return session;
+    },
+
+    /** Registers `client` and returns true, unless its session was revoked during the handshake. */
+    admitClient(client) {
+      const reason = reasonsByRevokedSessionId.get(client.session.id);
+      if (reason) {
+        revokeClient(client, reason);
+      } else {
+        clientsByUserId.addValue(client.session.user.id, client);
+      }
+      return !reason;
+    },
+
+    removeClient: client =>
+      clientsByUserId.deleteValue(client.session.user.id, client),
+
+    revokeSessions({sessionIds, userId, reason}) {
+      for (const sessionId of sessionIds) {
+        reasonsByRevokedSessionId.set(sessionId, reason);
+        setTimeout(
+          () => reasonsByRevokedSessionId.delete(sessionId),
+          REVOCATION_RETENTION_MS,
+        ).unref();
+      }
+      [...clientsByUserId.getValues(userId)]
+        .filter(client => sessionIds.includes(client.session.id))
+        .forEach(client => revokeClient(client, reason));
+    },
+
+    /** Disconnects a former administrator from the console namespace, app sessions included. */
+    revokeConsoleClients(userId) {
+      [...clientsByUserId.getValues(userId)]
+        .filter(client => client.isConsole)
+        .forEach(client =>
+          revokeClient(client, SessionRevokedReason.ROLE_CHANGED),
+        );
+    },
+  };
+};
