@@ -10,7 +10,7 @@ import {createTestDatabase} from './testDatabase.js';
 
 const HOST = '127.0.0.1';
 
-async function findFreeUdpPort() {
+export async function findFreeUdpPort() {
   const socket = createSocket('udp4');
   await once(socket.bind(0, HOST), 'listening');
   const {port} = socket.address();

@@ -24,6 +24,9 @@ const createCredentialsError = () =>
     'Wrong username or password',
   );
 
+const createUnauthorizedError = () =>
+  new ProtocolError(ErrorCode.UNAUTHORIZED, 'Sign in to continue');
+
 function assertEnabled(user) {
   if (user?.disabled) {
     throw new ProtocolError(ErrorCode.DISABLED, 'Account disabled');
@@ -50,7 +53,7 @@ function requireActiveSession(storedSession) {
     );
   }
   if (!storedSession?.user || storedSession.expiresAt <= new Date()) {
-    throw new ProtocolError(ErrorCode.UNAUTHORIZED, 'Sign in to continue');
+    throw createUnauthorizedError();
   }
   const {id, client, user} = storedSession;
   return {id, client, user};
@@ -151,20 +154,32 @@ export function createSessionService({pool, bus}) {
       });
     });
 
+  /** `accessToken` is unvalidated input of any type. */
+  const findByAccessToken = accessToken =>
+    typeof accessToken === 'string'
+      ? sessionRepository.findByAccessToken(pool, hashToken(accessToken))
+      : undefined;
+
+  /** Accepts an expired token, so that signing out needs no refresh first. Safe to repeat. */
+  async function signOut(accessToken) {
+    const storedSession = await findByAccessToken(accessToken);
+    if (!storedSession?.user) {
+      throw createUnauthorizedError();
+    }
+    await revokeSessions(
+      autocommitChange,
+      {userId: storedSession.user.id, sessionId: storedSession.id},
+      SessionRevokedReason.SIGNED_OUT,
+    );
+  }
+
   return {
     signIn,
+    signOut,
     refreshSession,
 
-    /** `accessToken` is unvalidated input of any type. */
     authenticateToken: async accessToken =>
-      requireActiveSession(
-        typeof accessToken === 'string'
-          ? await sessionRepository.findByAccessToken(
-              pool,
-              hashToken(accessToken),
-            )
-          : undefined,
-      ),
+      requireActiveSession(await findByAccessToken(accessToken)),
 
     getActiveSession: async sessionId =>
       requireActiveSession(await sessionRepository.findById(pool, sessionId)),
@@ -175,13 +190,6 @@ export function createSessionService({pool, bus}) {
         autocommitChange,
         {userId: session.user.id, client: 'app', beforeSessionId: session.id},
         SessionRevokedReason.REPLACED,
-      ),
-
-    signOut: session =>
-      revokeSessions(
-        autocommitChange,
-        {userId: session.user.id, sessionId: session.id},
-        SessionRevokedReason.SIGNED_OUT,
       ),
   };
 }

@@ -4,6 +4,7 @@ import {
   refreshRequestSchema,
   sessionSchema,
 } from '@cuedial/protocol';
+import {readBearerToken} from './authentication.js';
 import {noContentResponse} from './routeSchemas.js';
 
 const tags = ['Account'];
@@ -32,10 +33,13 @@ export async function accountRoutes(app, {services: {sessions, panels}}) {
   });
 
   app.post('/auth/logout', {
-    onRequest: app.requireUser,
-    schema: {tags, summary: 'End this session', response: noContentResponse},
+    schema: {
+      tags,
+      summary: 'End this session, also with an expired access token',
+      response: noContentResponse,
+    },
     async handler(request, reply) {
-      await sessions.signOut(request.session);
+      await sessions.signOut(readBearerToken(request));
       return reply.code(204).send();
     },
   });
