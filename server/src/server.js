@@ -49,6 +49,7 @@ export async function startServer(config) {
       clearTimeout(drainTimer);
     });
     await startListening(app, config);
+    await services.recordings.resumeRecording();
 
     const url = formatUrl(config);
     logger.info(

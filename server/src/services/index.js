@@ -2,11 +2,13 @@ import {createCleanupStack} from '../cleanupStack.js';
 import {startRelay} from '../media/relayClient.js';
 import {createChangeRunner} from './changeRunner.js';
 import {createChannelService} from './channelService.js';
+import {createChatService} from './chatService.js';
 import {createEventBus} from './eventBus.js';
 import {createFeedService} from './feedService.js';
 import {createHealthService} from './healthService.js';
 import {createLiveService} from './live/index.js';
 import {createPanelService} from './panelService.js';
+import {createRecordingService} from './recordingService.js';
 import {createSessionService} from './sessionService.js';
 import {createSettingsService} from './settingsService.js';
 import {createUserService} from './userService.js';
@@ -31,6 +33,10 @@ export async function createServices({config, pool, logger}) {
     services.health = createService(createHealthService);
     services.feeds = addResource(await createService(createFeedService));
     services.live = addResource(await createService(createLiveService));
+    services.chat = createService(createChatService);
+    services.recordings = addResource(
+      await createService(createRecordingService),
+    );
     return {...services, close};
   } catch (error) {
     await close();

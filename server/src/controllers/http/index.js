@@ -5,13 +5,17 @@ import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {accountRoutes} from './accountRoutes.js';
 import {addAuthenticationHooks} from './authentication.js';
 import {channelRoutes} from './channelRoutes.js';
+import {chatRoutes} from './chatRoutes.js';
 import {consoleRoutes} from './consoleRoutes.js';
 import {handleError, handleNotFound} from './errorHandler.js';
 import {registerOpenApi} from './openApi.js';
 import {panelRoutes} from './panelRoutes.js';
+import {recordingAudioRoutes} from './recordingAudioRoutes.js';
+import {recordingRoutes} from './recordingRoutes.js';
 import {serverRoutes} from './serverRoutes.js';
 import {settingsRoutes} from './settingsRoutes.js';
 import {userRoutes} from './userRoutes.js';
+import {whipRoutes} from './whipRoutes.js';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -58,6 +62,7 @@ async function adminRoutes(app, {services}) {
   app.register(userRoutes, {services});
   app.register(panelRoutes, {services});
   app.register(channelRoutes, {services});
+  app.register(recordingRoutes, {services});
   app.register(settingsRoutes, {services});
 }
 
@@ -67,6 +72,9 @@ async function apiRoutes(app, {services}) {
   });
   app.register(serverRoutes, {services});
   app.register(accountRoutes, {services});
+  app.register(chatRoutes, {services});
+  app.register(whipRoutes, {services});
+  app.register(recordingAudioRoutes, {services});
   app.register(adminRoutes, {services, prefix: '/admin'});
 }
 
