@@ -1,13 +1,10 @@
 import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
 
-const RELAY_ADDRESS = '127.0.0.1';
+const LOOPBACK_ADDRESS = '127.0.0.1';
 
-/** Set MEDIA_ANNOUNCED_ADDRESSES to this, and clients reach the relay through the proxy. */
-export const UDP_PROXY_ADDRESS = '127.0.0.2';
-
-/** Starts a NAT on loopback in front of the relay's media `port`. */
-export async function startUdpProxy({port}) {
+/** Starts a NAT on loopback in front of the relay's media port, `targetPort`. */
+export async function startUdpProxy({targetPort}) {
   const clientSocket = createSocket('udp4');
   const relaySocketsByClient = new Map();
   let shouldDrop = () => false;
@@ -17,7 +14,7 @@ export async function startUdpProxy({port}) {
       if (!shouldDrop({direction: 'downlink', packet})) {
         clientSocket.send(packet, client.port, client.address);
       }
-    }).bind(0, RELAY_ADDRESS);
+    }).bind(0, LOOPBACK_ADDRESS);
   }
 
   function closeRelaySockets() {
@@ -37,11 +34,15 @@ export async function startUdpProxy({port}) {
     if (!relaySocketsByClient.has(clientKey)) {
       relaySocketsByClient.set(clientKey, openRelaySocket(client));
     }
-    relaySocketsByClient.get(clientKey).send(packet, port, RELAY_ADDRESS);
+    relaySocketsByClient
+      .get(clientKey)
+      .send(packet, targetPort, LOOPBACK_ADDRESS);
   });
-  await once(clientSocket.bind(port, UDP_PROXY_ADDRESS), 'listening');
+  await once(clientSocket.bind(0, LOOPBACK_ADDRESS), 'listening');
 
   return {
+    port: clientSocket.address().port,
+
     /** Drops the packets for which `predicate({direction: 'uplink'|'downlink', packet})` is true. */
     setDropFilter(predicate) {
       shouldDrop = predicate;
