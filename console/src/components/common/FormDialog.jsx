@@ -1,0 +1,55 @@
+import {Button, Group, Stack} from '@mantine/core';
+import {useDisclosure} from '@mantine/hooks';
+import {useUnsavedChanges} from '../../hooks/useUnsavedChanges';
+import Dialog from './Dialog';
+import DiscardChangesDialog from './DiscardChangesDialog';
+import ErrorAlert from './ErrorAlert';
+
+/** @param {object} props.form The result of `useSchemaForm`. */
+const FormDialog = ({title, form, submitLabel, onClose, children}) => {
+  const [isConfirming, confirmation] = useDisclosure(false);
+  const isDirty = form.isDirty();
+  useUnsavedChanges(isDirty);
+
+  const requestClose = () => {
+    if (form.submitting) {
+      return;
+    }
+    if (isDirty) {
+      confirmation.open();
+    } else {
+      onClose();
+    }
+  };
+
+  return (
+    <>
+      <Dialog
+        title={title}
+        closeOnEscape={!isConfirming}
+        trapFocus={!isConfirming}
+        onClose={requestClose}>
+        <Stack component="form" noValidate onSubmit={form.handleSubmit}>
+          {children}
+          <ErrorAlert error={form.submitError} />
+          <Group justify="flex-end" gap="sm" mt="xs">
+            <Button variant="default" onClick={requestClose}>
+              Cancel
+            </Button>
+            <Button type="submit" loading={form.submitting}>
+              {submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </Dialog>
+      {isConfirming && (
+        <DiscardChangesDialog
+          onDiscard={onClose}
+          onClose={confirmation.close}
+        />
+      )}
+    </>
+  );
+};
+
+export default FormDialog;

@@ -1,0 +1,56 @@
+import {Button, Group, Text} from '@mantine/core';
+import {useDisclosure} from '@mantine/hooks';
+import {isolateName} from '../../domain/text';
+import BottomBar from '../common/BottomBar';
+import DiscardChangesDialog from '../common/DiscardChangesDialog';
+import ErrorAlert from '../common/ErrorAlert';
+import PanelConflictAlert from './PanelConflictAlert';
+
+/** Names the key that a `field` such as `keys.2.targetUserId` refers to. */
+const describeSaveError = ({saveError, draft}) => {
+  const key = draft.keys[saveError?.details.field?.split('.')[1]];
+  return key
+    ? {message: `${isolateName(key.label)}: ${saveError.message}`}
+    : saveError;
+};
+
+/** @param {object} props.editor The result of `usePanelDraft`. */
+const PanelSaveBar = ({editor, savedPanel}) => {
+  const [isConfirming, confirmation] = useDisclosure(false);
+
+  return (
+    <BottomBar label="Unsaved changes">
+      {editor.hasConflict ? (
+        <PanelConflictAlert base={editor.base} savedPanel={savedPanel} />
+      ) : (
+        <ErrorAlert error={describeSaveError(editor)} />
+      )}
+      <Group gap={8} justify="flex-end">
+        <Text size="sm" fw={600} pl={4} mr="auto">
+          Not saved
+        </Text>
+        <Button
+          variant="default"
+          disabled={editor.isSaving}
+          onClick={confirmation.open}>
+          Discard
+        </Button>
+        {editor.hasConflict ? (
+          <Button onClick={editor.mergeDraft}>Keep both</Button>
+        ) : (
+          <Button loading={editor.isSaving} onClick={editor.saveDraft}>
+            Save panel
+          </Button>
+        )}
+      </Group>
+      {isConfirming && (
+        <DiscardChangesDialog
+          onDiscard={editor.discardDraft}
+          onClose={confirmation.close}
+        />
+      )}
+    </BottomBar>
+  );
+};
+
+export default PanelSaveBar;

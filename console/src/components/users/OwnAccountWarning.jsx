@@ -1,0 +1,24 @@
+import {
+  selectIsPublishing,
+  usePublicationStore,
+} from '../../stores/publicationStore';
+import {useSessionStore} from '../../stores/sessionStore';
+import WarningAlert from '../common/WarningAlert';
+
+/** Warns if a change that ends the sessions of `user` would end this one. */
+const OwnAccountWarning = ({user}) => {
+  const isOwnAccount = useSessionStore(
+    state => state.session?.user.id === user.id,
+  );
+  const isPublishing = usePublicationStore(selectIsPublishing);
+  return (
+    isOwnAccount && (
+      <WarningAlert>
+        This is your own account. You will be signed out
+        {isPublishing && ', and this computer will stop publishing'}.
+      </WarningAlert>
+    )
+  );
+};
+
+export default OwnAccountWarning;
