@@ -86,3 +86,15 @@ export async function createShow(
   });
   return show;
 }
+
+/** Creates one user with a random username and password, and returns it with its `password`. */
+export async function createTestUser(adminApi, fields) {
+  const password = randomUUID();
+  const user = await adminApi.post('/admin/users', {
+    username: `user-${randomUUID()}`,
+    displayName: 'Test user',
+    password,
+    ...fields,
+  });
+  return {...user, password};
+}
