@@ -1,0 +1,96 @@
+import {ClientEvent, ServerEvent} from '@cuedial/protocol';
+import {findKey} from '../domain/panelRules';
+import {useCallStore} from '../stores/callStore';
+import {usePanelStore} from '../stores/panelStore';
+import {usePresenceStore} from '../stores/presenceStore';
+
+const FLASH_DURATION_MS = 5000;
+const VIBRATION_PATTERN_MS = [0, 300, 150, 300, 150, 300];
+
+const findPanelKey = keyId => findKey(usePanelStore.getState().panel, keyId);
+
+const buildCallNotice = ({fromUserId, toKeyTarget}) => {
+  const {usersById, channelsById} = usePresenceStore.getState();
+  const callerName = usersById[fromUserId]?.displayName ?? 'Someone';
+  const channel = channelsById[toKeyTarget];
+  return {
+    title: `${callerName} is calling`,
+    detail: channel ? `On ${channel.name}` : 'Direct call',
+    tone: 'warning',
+  };
+};
+
+export const createCallService = ({platform, realtime, notices}) => {
+  const flashTimersByKeyId = new Map();
+  let keyDisplayCount = 0;
+
+  const stopFlash = keyId => {
+    clearTimeout(flashTimersByKeyId.get(keyId));
+    flashTimersByKeyId.delete(keyId);
+    useCallStore.setState(state => {
+      const {[keyId]: endedCall, ...callsByKeyId} = state.callsByKeyId;
+      return {callsByKeyId};
+    });
+  };
+
+  const startFlash = (keyId, fromUserId) => {
+    clearTimeout(flashTimersByKeyId.get(keyId));
+    flashTimersByKeyId.set(
+      keyId,
+      setTimeout(() => stopFlash(keyId), FLASH_DURATION_MS),
+    );
+    useCallStore.setState(({callsByKeyId}) => ({
+      callsByKeyId: {...callsByKeyId, [keyId]: {fromUserId}},
+    }));
+  };
+
+  realtime.subscribe(ServerEvent.CALL, call => {
+    const keyIds = call.keyIds.filter(findPanelKey);
+    keyIds.forEach(keyId => startFlash(keyId, call.fromUserId));
+    platform.vibrate(VIBRATION_PATTERN_MS);
+    if (keyIds.length === 0 || keyDisplayCount === 0) {
+      notices.showNotice(buildCallNotice(call));
+    }
+  });
+
+  return {
+    /** Reports the outcome in a notice and never rejects. */
+    async sendCall(keyId) {
+      const key = findPanelKey(keyId);
+      if (!key) {
+        return;
+      }
+      try {
+        const {recipientCount} = await realtime.request(ClientEvent.CALL_SEND, {
+          keyId,
+        });
+        notices.showNotice(
+          recipientCount === 0
+            ? {title: `Nobody on ${key.label} is online`, tone: 'warning'}
+            : {title: `Calling ${key.label}`, tone: 'info'},
+        );
+      } catch (error) {
+        notices.showNotice({
+          title: `Could not call ${key.label}`,
+          detail: error.message,
+          tone: 'error',
+        });
+      }
+    },
+
+    /**
+     * Declares that the keys are on screen, where a flashing key needs no notice, until the
+     * returned function is called.
+     */
+    registerKeyDisplay() {
+      keyDisplayCount += 1;
+      return () => {
+        keyDisplayCount -= 1;
+      };
+    },
+
+    stop() {
+      [...flashTimersByKeyId.keys()].forEach(stopFlash);
+    },
+  };
+};

@@ -1,0 +1,25 @@
+import {create} from 'zustand';
+
+const EMPTY_HISTORY = Object.freeze({
+  messages: [],
+  isLoaded: false,
+  loadError: null,
+});
+
+/** The maps are indexed by `getThreadKey`. Histories and `queuedMessages` are oldest first. */
+export const useChatStore = create(() => ({
+  threadsByKey: {},
+  isListLoaded: false,
+  hasListLoadFailed: false,
+  historiesByKey: {},
+  queuedMessages: [],
+}));
+
+export const selectUnreadCount = state =>
+  Object.values(state.threadsByKey).reduce(
+    (total, thread) => total + thread.unreadCount,
+    0,
+  );
+
+export const selectHistory = (state, threadKey) =>
+  state.historiesByKey[threadKey] ?? EMPTY_HISTORY;
