@@ -1,21 +1,17 @@
 import {LIMITS, REPLY_KEY_ID, SlotKind} from '@cuedial/protocol';
+import {createLabel} from './slots.js';
 
-/**
- * A label is what the client derives a slot's gain from: the kind of source and the listener's
- * keys that carry it. Equal labels have equal ids.
- */
-export const createLabel = (kind, keyIds) => {
-  const sortedKeyIds = [...new Set(keyIds)].sort();
-  return {id: `${kind}:${sortedKeyIds}`, kind, keyIds: sortedKeyIds};
-};
-
-const getKeyIds = keys => keys.map(key => key.id);
+const labelKeys = (kind, keys) =>
+  createLabel(
+    kind,
+    keys.map(key => key.id),
+  );
 
 /**
  * Derives what one listener can hear from their panel and listen set.
  *
  * @returns `programLabels` and `partylineLabels` by channel id; `getDirectLabel(talkerId)`, which
- *   is null if that person is not heard; and `expectedLabels`, the labels that talk can arrive
+ *   is null if that person is not heard; and `expectedLabels`, the labels that a new source can arrive
  *   with, most important first.
  */
 export const createListenRoutes = (panelIndex, listenKeyIds) => {
@@ -26,6 +22,8 @@ export const createListenRoutes = (panelIndex, listenKeyIds) => {
   const programLabels = new Map();
   const partylineLabels = new Map();
   const directLabels = new Map();
+  // A feed that is switched off keeps a slot, so that it never starts at another source's gain.
+  const idleProgramLabels = [];
 
   for (const [targetId, keys] of keysByTargetId) {
     const directKeys = keys.filter(key => key.type === 'direct');
@@ -34,26 +32,22 @@ export const createListenRoutes = (panelIndex, listenKeyIds) => {
     );
     if (directKeys.length > 0) {
       // Talent cannot switch IFB talk off.
-      const keyIds = getKeyIds(
-        isTalent ? directKeys : directKeys.filter(isListening),
-      );
+      const heardKeys = isTalent ? directKeys : directKeys.filter(isListening);
       directLabels.set(
         targetId,
-        keyIds.length > 0 ? createLabel(directKind, keyIds) : null,
+        heardKeys.length > 0 ? labelKeys(directKind, heardKeys) : null,
       );
-    } else if (channelKeys.some(key => key.type !== 'program')) {
-      partylineLabels.set(
-        targetId,
-        createLabel(SlotKind.PARTYLINE, getKeyIds(channelKeys)),
-      );
-    } else if (
-      channelKeys.length > 0 &&
-      programLabels.size < LIMITS.maxProgramFeedsHeard
-    ) {
-      programLabels.set(
-        targetId,
-        createLabel(SlotKind.PROGRAM, getKeyIds(channelKeys)),
-      );
+    } else if (keys[0].type === 'program') {
+      if (
+        channelKeys.length > 0 &&
+        programLabels.size < LIMITS.maxProgramFeedsHeard
+      ) {
+        programLabels.set(targetId, labelKeys(SlotKind.PROGRAM, channelKeys));
+      } else {
+        idleProgramLabels.push(labelKeys(SlotKind.PROGRAM, keys));
+      }
+    } else if (channelKeys.length > 0) {
+      partylineLabels.set(targetId, labelKeys(SlotKind.PARTYLINE, channelKeys));
     }
   }
 
@@ -66,6 +60,7 @@ export const createListenRoutes = (panelIndex, listenKeyIds) => {
       replyLabel,
       ...partylineLabels.values(),
       ...directLabels.values(),
+      ...idleProgramLabels,
     ].filter(label => label !== null),
   };
 };

@@ -1,5 +1,5 @@
 import {getTargetUserIds, REPLY_KEY_ID} from '@cuedial/protocol';
-import {createLabel} from './listenRoutes.js';
+import {createLabel} from './slots.js';
 
 /**
  * Lists the sources that `listener` hears as `{sourceId, label}`, each source once.

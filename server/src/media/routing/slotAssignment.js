@@ -1,32 +1,25 @@
-import {REPLY_KEY_ID, SLOT_COUNT, SlotKind} from '@cuedial/protocol';
-import {createLabel} from './listenRoutes.js';
-
-/** How long a released slot can still be audible: the relay's release tail plus a jitter buffer. */
-export const RELEASE_TAIL_MS = 250;
-
-/** Slots that a talent keeps for IFB talk, so that it starts at gain 1 however busy the panel is. */
-export const RESERVED_IFB_SLOT_COUNT = 2;
+import {SLOT_COUNT, SlotKind} from '@cuedial/protocol';
+import {labelIdleSlots} from './slotPrediction.js';
+import {
+  isIdle,
+  isIfb,
+  isInReleaseTail,
+  listReservedSlots,
+  RESERVED_IFB_SLOT_COUNT,
+} from './slots.js';
 
 const KINDS_BY_PRIORITY = Object.values(SlotKind);
-const EMPTY_LABEL = createLabel(null, []);
-const RESERVED_LABEL = createLabel(SlotKind.IFB, [REPLY_KEY_ID]);
 
-const createIdleSlot = (index, label) => ({
-  index,
-  label,
-  sourceId: null,
-  lastSourceId: null,
-  releasedAt: Number.MIN_SAFE_INTEGER,
+/** The cost of giving an idle slot to a source. */
+const SlotCost = Object.freeze({
+  /** The source's own release tail; in another slot it would briefly be heard twice. */
+  OWN_TAIL: 0,
+  SAME_GAIN: 1,
+  /** Labelled with some of the source's keys, so the first packets are not too loud. */
+  PARTIAL_GAIN: 2,
+  OTHER_GAIN: 3,
+  FOREIGN_TAIL: 4,
 });
-
-export const createSlots = () =>
-  Array.from({length: SLOT_COUNT}, (_, index) =>
-    createIdleSlot(index, EMPTY_LABEL),
-  );
-
-const isIdle = slot => slot.sourceId === null;
-const isIfb = ({label}) => label.kind === SlotKind.IFB;
-const isInReleaseTail = (slot, now) => now - slot.releasedAt < RELEASE_TAIL_MS;
 
 /** Returns the sources that fit: by kind, and within a kind those that already have a slot. */
 const selectSources = (slots, sources, reservedCount) => {
@@ -43,72 +36,31 @@ const selectSources = (slots, sources, reservedCount) => {
     .slice(0, SLOT_COUNT - unusedReservedCount);
 };
 
-/** Ranks how wrong the gain of `slotLabel` is for packets that arrive before `media:slots`. */
-const getGainError = (slotLabel, label) => {
-  if (slotLabel.kind === label.kind) {
-    if (slotLabel.id === label.id || label.kind === SlotKind.IFB) {
-      return 0;
-    }
-    if (slotLabel.keyIds.every(keyId => label.keyIds.includes(keyId))) {
-      return 1;
-    }
+const getSlotCost = (slot, {sourceId, label}, now) => {
+  if (isInReleaseTail(slot, now)) {
+    return slot.lastSourceId === sourceId
+      ? SlotCost.OWN_TAIL
+      : SlotCost.FOREIGN_TAIL;
   }
-  return 2;
+  if (slot.label.kind !== label.kind) {
+    return SlotCost.OTHER_GAIN;
+  }
+  if (slot.label.id === label.id || isIfb(slot)) {
+    return SlotCost.SAME_GAIN;
+  }
+  return slot.label.keyIds.every(keyId => label.keyIds.includes(keyId))
+    ? SlotCost.PARTIAL_GAIN
+    : SlotCost.OTHER_GAIN;
 };
 
-const FOREIGN_TAIL_COST = 3;
-
-const getAssignmentCost = (slot, source, now) => {
-  if (!isInReleaseTail(slot, now)) {
-    return getGainError(slot.label, source.label);
-  }
-  // A source resumes in its own tail; in another slot it would briefly be heard twice.
-  return slot.lastSourceId === source.sourceId ? -1 : FOREIGN_TAIL_COST;
-};
-
-/** Lists the labels that need a free slot: those in use, then recently used, then the others. */
-const predictLabels = (slots, expectedLabels, now) => {
-  const expectedKeyIds = new Set();
-  for (const label of expectedLabels) {
-    label.keyIds.forEach(keyId => expectedKeyIds.add(keyId));
-  }
-  const isPossible = ({kind, keyIds}) =>
-    keyIds.every(keyId => expectedKeyIds.has(keyId)) &&
-    expectedLabels.some(label => label.kind === kind);
-  const getUsedAt = slot => (isIdle(slot) ? slot.releasedAt : now);
-  const usedLabels = slots
-    .filter(slot => slot.lastSourceId !== null && isPossible(slot.label))
-    .sort((first, second) => getUsedAt(second) - getUsedAt(first))
-    .map(slot => slot.label);
-  return new Map(
-    [...usedLabels, ...expectedLabels].map(label => [label.id, label]),
-  );
-};
-
-/** Gives each predicted label a free slot, and relabels as few slots as possible. */
-const labelFreeSlots = (slots, freeSlots, predictedLabelsById) => {
-  const predictedLabels = [...predictedLabelsById.values()];
-  const spareSlots = [...freeSlots];
-  const missingLabels = [];
-  for (const label of predictedLabels.slice(0, freeSlots.length)) {
-    const spareIndex = spareSlots.findIndex(slot => slot.label.id === label.id);
-    if (spareIndex === -1) {
-      missingLabels.push(label);
-    } else {
-      spareSlots.splice(spareIndex, 1);
-    }
-  }
-  spareSlots.forEach(({index, label}, spareIndex) => {
-    if (spareIndex < missingLabels.length) {
-      slots[index] = createIdleSlot(index, missingLabels[spareIndex]);
-    } else if (!predictedLabelsById.has(label.id)) {
-      // Duplicates serve talkers who start at the same moment.
-      slots[index] = createIdleSlot(
-        index,
-        predictedLabels[spareIndex % predictedLabels.length],
-      );
-    }
-  });
+/** Among the cheapest slots, reuses the most recently used one, or relabels the least. */
+const chooseSlot = (candidates, source, now) => {
+  const costs = candidates.map(slot => getSlotCost(slot, source, now));
+  const minCost = Math.min(...costs);
+  return candidates
+    .filter((_, index) => costs[index] === minCost)
+    .sort((first, second) => second.releasedAt - first.releasedAt)
+    .at(minCost <= SlotCost.SAME_GAIN ? 0 : -1);
 };
 
 /**
@@ -144,43 +96,17 @@ export const assignSlots = (
       : {...slot, sourceId: null, releasedAt: now};
   });
 
-  const listReservedSlots = () => {
-    const activeCount = slots.filter(
-      slot => !isIdle(slot) && isIfb(slot),
-    ).length;
-    const getRank = slot =>
-      isIfb(slot) ? 0 : 1 + Number(isInReleaseTail(slot, now));
-    return activeCount >= reservedCount
-      ? []
-      : slots
-          .filter(isIdle)
-          .sort((first, second) => getRank(first) - getRank(second))
-          .slice(0, reservedCount - activeCount);
-  };
-
   for (const source of pendingSourcesById.values()) {
-    const excludedSlots = isIfb(source) ? [] : listReservedSlots();
-    const getCost = slot => getAssignmentCost(slot, source, now);
-    const slot = slots
-      .filter(
-        candidate => isIdle(candidate) && !excludedSlots.includes(candidate),
-      )
-      .reduce((best, candidate) =>
-        getCost(candidate) < getCost(best) ? candidate : best,
-      );
+    const excludedSlots = isIfb(source)
+      ? []
+      : listReservedSlots(slots, reservedCount, now);
+    const candidates = slots.filter(
+      slot => isIdle(slot) && !excludedSlots.includes(slot),
+    );
+    const slot = chooseSlot(candidates, source, now);
     slots[slot.index] = {...slot, ...source, lastSourceId: source.sourceId};
   }
 
-  const reservedSlots = listReservedSlots();
-  const freeSlots = slots.filter(
-    slot =>
-      isIdle(slot) &&
-      !isInReleaseTail(slot, now) &&
-      !reservedSlots.includes(slot),
-  );
-  for (const {index} of reservedSlots.filter(slot => !isIfb(slot))) {
-    slots[index] = createIdleSlot(index, RESERVED_LABEL);
-  }
-  labelFreeSlots(slots, freeSlots, predictLabels(slots, expectedLabels, now));
+  labelIdleSlots(slots, {expectedLabels, reservedCount}, now);
   return slots;
 };

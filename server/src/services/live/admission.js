@@ -14,7 +14,13 @@ const REVOCATION_RETENTION_MS = 120_000;
  * Decides which sockets may connect, and disconnects those whose session is revoked.
  * A client is `{session, emit(event, payload), disconnect()}`.
  */
-export const createAdmission = ({sessions, panels}) => {
+export const createAdmission = ({
+  sessions,
+  users,
+  panels,
+  directory,
+  presence,
+}) => {
   const clientsByUserId = createMultimap();
   // A handshake reads the database before its socket is registered. These two maps hold the
   // revocations and panel edits that were committed in between.
@@ -24,6 +30,25 @@ export const createAdmission = ({sessions, panels}) => {
   const revokeClient = (client, reason) => {
     client.emit(ServerEvent.SESSION_REVOKED, {reason});
     client.disconnect();
+  };
+
+  /**
+   * Returns the token's session with the user's current role. The directory disagrees with the
+   * session if the role changed during the query, or if `admin:create` wrote the user from another
+   * process, which emits no bus event.
+   */
+  const authenticateToken = async token => {
+    const session = await sessions.authenticateToken(token);
+    const {id, role} = session.user;
+    if (directory.getUser(id)?.role === role) {
+      return session;
+    }
+    const user = await users.getUser(id);
+    if (!user.disabled) {
+      directory.setUser(user);
+      presence.markUser(id);
+    }
+    return {...session, user};
   };
 
   const storePanel = panel => {
@@ -39,7 +64,7 @@ export const createAdmission = ({sessions, panels}) => {
 
     /** Returns the session of an app handshake, after revoking the account's earlier ones. */
     async authenticateApp(token) {
-      const session = await sessions.authenticateToken(token);
+      const session = await authenticateToken(token);
       if (session.client !== 'app') {
         throw new ProtocolError(
           ErrorCode.FORBIDDEN,
@@ -52,7 +77,7 @@ export const createAdmission = ({sessions, panels}) => {
     },
 
     async authenticateConsole(token) {
-      const session = await sessions.authenticateToken(token);
+      const session = await authenticateToken(token);
       assertAdministrator(session.user);
       return session;
     },

@@ -15,7 +15,6 @@ import {createTalkGate} from './talkGate.js';
 export const createConnections = ({
   connectionsByUserId,
   admission,
-  directory,
   graph,
   publisher,
   talk,
@@ -46,10 +45,6 @@ export const createConnections = ({
     }
     // After a network change, a phone reconnects before its previous socket has timed out.
     connectionsByUserId.get(user.id)?.disconnect();
-    // `admin:create` adds users from another process, without a bus event.
-    if (!directory.getUser(user.id)) {
-      directory.setUser(user);
-    }
 
     const panel = admission.getPanel(user.id);
     connection.gate = createTalkGate(panel);

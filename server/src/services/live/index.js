@@ -32,8 +32,8 @@ const createComponents = dependencies => {
     graph: createRoutingGraph(),
     directory: createDirectory(),
   };
-  context.admission = createAdmission(context);
   context.presence = createPresence(context);
+  context.admission = createAdmission(context);
   context.ducking = createDucking(context);
   context.replies = createReplies(context);
   context.tally = createTally(context);

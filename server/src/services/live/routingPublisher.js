@@ -1,6 +1,7 @@
 import {setImmediate as waitForImmediate} from 'node:timers/promises';
 import {ServerEvent, SlotKind} from '@cuedial/protocol';
-import {assignSlots, createSlots} from '../../media/routing/slotAssignment.js';
+import {assignSlots} from '../../media/routing/slotAssignment.js';
+import {createSlots} from '../../media/routing/slots.js';
 
 const drainSet = set => {
   const values = [...set];
