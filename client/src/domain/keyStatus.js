@@ -8,7 +8,8 @@ export const KeyTone = Object.freeze({
   INERT: 'inert',
   ARMED: 'armed',
   LIVE: 'live',
-  GROUP_LIVE: 'groupLive',
+  /** Live, but less prominent: a status line, or a member of an open group key. */
+  LIVE_SECONDARY: 'liveSecondary',
   LISTENING: 'listening',
   TALLY: 'tally',
   ALERT: 'alert',
@@ -18,7 +19,7 @@ const MAX_LISTED_NAME_COUNT = 2;
 
 export const formatPercent = level => `${Math.round(level * 100)}%`;
 
-export const formatDucking = duckDb => `Lowered ${Math.abs(duckDb)} dB`;
+const formatDucking = duckDb => `Lowered ${Math.abs(duckDb)} dB`;
 
 /** Returns '' for no users, then 'A', 'A, B' and 'A +2'. */
 export const formatUserNames = (userIds, usersById) => {
@@ -74,7 +75,7 @@ export const getKeyTraits = (key, panel) => {
 const createSummary = (tone, text) => ({tone, text});
 
 const describeIdleKey = status => {
-  const {kind, isTargetOnline} = status;
+  const {kind} = status;
   if (kind === 'program') {
     return status.isBlockedByFeedLimit
       ? `Off · ${LIMITS.maxProgramFeedsHeard} feeds at most`
@@ -86,7 +87,13 @@ const describeIdleKey = status => {
   if (kind === 'channel') {
     return status.canTalk ? 'Partyline' : 'Partyline · no talk';
   }
-  return `${kind === 'ifb' ? 'IFB' : 'Direct'} · ${isTargetOnline ? 'online' : 'offline'}`;
+  return [
+    kind === 'ifb' ? 'IFB' : 'Direct',
+    status.isTargetOnline && 'online',
+    status.isTargetOffline && 'offline',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 };
 
 /** Returns `{tone, text}` for the status line of a grid tile. `status` is from `useKeyStatus`. */
@@ -102,12 +109,15 @@ export const summarizeTile = status => {
   }
   if (status.isOpen) {
     const text = status.isLatched ? 'Latched' : 'Talking';
-    return status.isTargetOnline
-      ? createSummary(KeyTone.GROUP_LIVE, text)
-      : createSummary(KeyTone.ALERT, `${text} · offline`);
+    return status.isTargetOffline
+      ? createSummary(KeyTone.ALERT, `${text} · offline`)
+      : createSummary(KeyTone.LIVE_SECONDARY, text);
   }
   if (status.openGroupLabel) {
-    return createSummary(KeyTone.GROUP_LIVE, `Via ${status.openGroupLabel}`);
+    return createSummary(
+      KeyTone.LIVE_SECONDARY,
+      `Via ${status.openGroupLabel}`,
+    );
   }
   if (status.isSignalMissing) {
     return createSummary(KeyTone.ALERT, 'No signal');
@@ -121,28 +131,29 @@ const describeClosedTalkSegment = status => {
   if (status.isIfbInUse) {
     return 'IFB in use';
   }
-  if (!status.isTargetOnline) {
+  if (status.isTargetOffline) {
     return 'Offline';
   }
   if (status.isArmed) {
     return 'Armed';
   }
-  return (
-    {ifb: 'IFB online', direct: 'Online', group: 'Group'}[status.kind] ?? ''
-  );
+  if (status.isTargetOnline) {
+    return status.kind === 'ifb' ? 'IFB online' : 'Online';
+  }
+  return status.kind === 'group' ? 'Group' : '';
 };
 
 /** Returns `{tone, text}` for the upper half of a dial key. */
 export const summarizeTalkSegment = status => {
   if (status.isOpen) {
-    const text = status.isTargetOnline ? 'Talking' : 'Offline';
+    const text = status.isTargetOffline ? 'Offline' : 'Talking';
     return createSummary(KeyTone.LIVE, status.callerName ? 'Calling' : text);
   }
   if (status.callerName) {
     return createSummary(KeyTone.ALERT, 'Calling');
   }
   if (status.openGroupLabel) {
-    return createSummary(KeyTone.GROUP_LIVE, 'Via group');
+    return createSummary(KeyTone.LIVE_SECONDARY, 'Via group');
   }
   if (!status.canTalk) {
     return createSummary(

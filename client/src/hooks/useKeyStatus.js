@@ -9,6 +9,7 @@ import {isProgramKey} from '../domain/panelRules';
 import {useCallStore} from '../stores/callStore';
 import {usePanelStore} from '../stores/panelStore';
 import {usePresenceStore} from '../stores/presenceStore';
+import {useSessionStore} from '../stores/sessionStore';
 import {useSettingsStore} from '../stores/settingsStore';
 import {useTalkStore} from '../stores/talkStore';
 import {useUserNames} from './useUserNames';
@@ -35,9 +36,10 @@ export const useKeyStatus = (key, panel) => {
   );
   const call = useCallStore(state => state.callsByKeyId[key.id]);
   const isTargetOnline = usePresenceStore(
-    ({usersById}) =>
-      key.targetUserId === null || Boolean(usersById[key.targetUserId]?.online),
+    ({usersById}) => usersById[key.targetUserId]?.online,
   );
+  // Presence and signal state are unknown while the socket is down.
+  const isConnected = useSessionStore(session => session.isSocketConnected);
   const talkerNames = useUserNames(tally?.talkerIds);
   const callerName = useUserNames(call && [call.fromUserId]);
 
@@ -45,9 +47,10 @@ export const useKeyStatus = (key, panel) => {
     ...getKeyTraits(key, panel),
     ...talkStatus,
     ...settingsStatus,
-    isTargetOnline,
+    isTargetOnline: isConnected && isTargetOnline === true,
+    isTargetOffline: isConnected && isTargetOnline === false,
     isIfbInUse: Boolean(tally?.ifbInUse),
-    isSignalMissing: isProgramKey(key) && !tally?.hasSignal,
+    isSignalMissing: isConnected && isProgramKey(key) && !tally?.hasSignal,
     duckDb,
     talkerNames,
     callerName,

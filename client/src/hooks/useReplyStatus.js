@@ -1,6 +1,7 @@
 import {REPLY_KEY_ID} from '@cuedial/protocol';
 import {usePanelStore} from '../stores/panelStore';
 import {useTalkStore} from '../stores/talkStore';
+import {useTalkBlocker} from './useTalkBlocker';
 import {useUserNames} from './useUserNames';
 
 /** `targetName` is empty until someone has talked directly to the user. */
@@ -13,8 +14,11 @@ export const useReplyStatus = () => {
   const tally = usePanelStore(state => state.tallyByKeyId[REPLY_KEY_ID]);
   const targetName = useUserNames(targetUserId ? [targetUserId] : []);
   const talkerNames = useUserNames(tally?.talkerIds);
+  const blocker = useTalkBlocker();
   return {
     isOpen,
+    unavailableReason:
+      blocker ?? (targetName ? null : 'No one to reply to yet'),
     targetName,
     talkerNames,
     talkerCount: tally?.talkerIds.length ?? 0,

@@ -14,12 +14,13 @@ const UNLIMITED_DISTANCE = 10000;
  *
  * @param {string} controlId
  * @param {object} options
+ * @param {Function} options.onPress Called after each accepted touch-down.
  * @param {(touch: object) => boolean} [options.shouldAcceptTouch] Filters touch-downs.
  * @param {object} [options.simultaneousWith] A gesture of an enclosing view.
  */
 export const useTalkGesture = (
   controlId,
-  {shouldAcceptTouch, simultaneousWith},
+  {shouldAcceptTouch, simultaneousWith, onPress},
 ) => {
   const {talk} = useServices();
   const pressRef = useRef(null);
@@ -61,6 +62,7 @@ export const useTalkGesture = (
         if (!pressRef.current && (shouldAcceptTouch?.(touch) ?? true)) {
           pressRef.current = {touch, isLongPress: false};
           talk.pressControl(controlId);
+          onPress();
         }
       },
       onActivate: () => {
@@ -72,7 +74,14 @@ export const useTalkGesture = (
       onTouchesCancel: endHandlers.cancelPress,
       onFinalize: endHandlers.cancelPress,
     }),
-    [controlId, endHandlers, shouldAcceptTouch, simultaneousWith, talk],
+    [
+      controlId,
+      endHandlers,
+      onPress,
+      shouldAcceptTouch,
+      simultaneousWith,
+      talk,
+    ],
   );
 
   return useLongPressGesture(config);

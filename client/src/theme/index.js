@@ -96,7 +96,7 @@ export const keyColors = Object.freeze({
   ),
   armed: createKeyColors(colors.blueSurface, colors.blue, colors.blueText),
   live: createKeyColors(colors.red, colors.redText, colors.text),
-  groupLive: createKeyColors(colors.redSurface, colors.red, colors.redText),
+  liveSecondary: createKeyColors(colors.redSurface, colors.red, colors.redText),
   listening: createKeyColors(
     colors.greenSurface,
     colors.greenBorder,

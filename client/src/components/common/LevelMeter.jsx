@@ -11,7 +11,7 @@ const LevelMeter = ({
   const litCount = Math.round(level * segmentCount);
   const litStyle = [styles.segment, {backgroundColor: color}];
   return (
-    <View aria-hidden style={[styles.meter, style]}>
+    <View aria-hidden testID="level-meter" style={[styles.meter, style]}>
       {Array.from({length: segmentCount}, (_, index) => (
         <View
           key={index}

@@ -43,6 +43,7 @@ const CentreButton = ({panel, diameter, ringGesture}) => {
       valueText={detail}
       isOpen={isOpen}
       isDisabled={blocker !== null}
+      unavailableReason={isReady ? null : detail}
       shouldAcceptTouch={shouldAcceptTouch}
       simultaneousWith={ringGesture}
       style={[

@@ -83,12 +83,7 @@ const Dial = ({
 };
 
 const styles = StyleSheet.create({
-  // On Android, gesture-handler skips a view without a background unless a child is hit.
-  dial: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.background,
-  },
+  dial: {alignItems: 'center', justifyContent: 'center'},
 });
 
 export default Dial;

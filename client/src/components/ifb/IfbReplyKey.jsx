@@ -1,22 +1,13 @@
 import {REPLY_KEY_ID} from '@cuedial/protocol';
 import {StyleSheet} from 'react-native';
 import {useReplyStatus} from '../../hooks/useReplyStatus';
-import {useTalkBlocker} from '../../hooks/useTalkBlocker';
 import {colors, radii} from '../../theme';
 import TalkControl from '../panel/TalkControl';
 import CardMessage from './CardMessage';
 
-const getHint = ({isOpen, targetName}) => {
-  if (isOpen) {
-    return 'Release to stop';
-  }
-  return targetName ? 'Hold to talk' : 'No one to reply to yet';
-};
-
 const IfbReplyKey = () => {
-  const {isOpen, targetName} = useReplyStatus();
-  const blocker = useTalkBlocker();
-  const isDisabled = blocker !== null || !targetName;
+  const {isOpen, targetName, unavailableReason} = useReplyStatus();
+  const isDisabled = unavailableReason !== null;
   const action = isOpen ? 'LIVE' : 'Reply';
 
   return (
@@ -26,15 +17,18 @@ const IfbReplyKey = () => {
       valueText={targetName}
       isOpen={isOpen}
       isDisabled={isDisabled}
+      unavailableReason={unavailableReason}
       style={[
         styles.key,
         isDisabled && styles.disabled,
         isOpen && styles.open,
       ]}>
       <CardMessage
-        icon={blocker ? 'microphone-off' : 'microphone'}
+        icon={isDisabled ? 'microphone-off' : 'microphone'}
         title={targetName ? `${action} to ${targetName}` : action}
-        detail={blocker ?? getHint({isOpen, targetName})}
+        detail={
+          unavailableReason ?? (isOpen ? 'Release to stop' : 'Hold to talk')
+        }
         titleColor={isDisabled ? colors.secondaryText : colors.text}
         detailColor={isOpen ? colors.text : colors.secondaryText}
       />

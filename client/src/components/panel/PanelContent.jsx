@@ -1,7 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {getAvailableLayouts} from '../../domain/panelLayout';
 import {useFormFactor} from '../../hooks/useFormFactor';
 import {useServices} from '../../hooks/useServices';
 import {useStableKeyOrder} from '../../hooks/useStableKeyOrder';
@@ -36,13 +35,7 @@ const PanelContent = ({panel, layout}) => {
   );
 
   const isReplyInToolbar = layout === 'grid' && isLandscape && !isTablet;
-  const toolbar = (
-    <PanelToolbar
-      layouts={getAvailableLayouts(panel)}
-      layout={layout}
-      hasReplyKey={isReplyInToolbar}
-    />
-  );
+  const toolbar = <PanelToolbar panel={panel} hasReplyKey={isReplyInToolbar} />;
 
   const renderLayout = () => {
     if (layout === 'ifb') {

@@ -1,18 +1,16 @@
 import {StyleSheet, View} from 'react-native';
-import {useServices} from '../../hooks/useServices';
+import {getAvailableLayouts} from '../../domain/panelLayout';
 import {useViewSize} from '../../hooks/useViewSize';
 import {spacing} from '../../theme';
-import SegmentedControl from '../common/SegmentedControl';
+import LayoutSwitch from './LayoutSwitch';
 import MicrophoneAccessCard from './MicrophoneAccessCard';
 import ReplyKey from './ReplyKey';
 import RouteChip from './RouteChip';
 import VoxChip from './VoxChip';
 
-const LAYOUT_LABELS = {ifb: 'IFB', dial: 'Dial', grid: 'Grid'};
 const MIN_FULL_CHIPS_WIDTH = 228;
 
-const PanelToolbar = ({layouts, layout, hasReplyKey}) => {
-  const {panel: panelService} = useServices();
+const PanelToolbar = ({panel, hasReplyKey}) => {
   const [chipsSize, handleChipsLayout] = useViewSize();
   const isCompact = chipsSize?.width < MIN_FULL_CHIPS_WIDTH;
 
@@ -23,17 +21,7 @@ const PanelToolbar = ({layouts, layout, hasReplyKey}) => {
           <RouteChip isCompact={isCompact} />
           <VoxChip isCompact={isCompact} />
         </View>
-        {layouts.length > 1 && (
-          <SegmentedControl
-            label="Layout"
-            options={layouts.map(value => ({
-              value,
-              label: LAYOUT_LABELS[value],
-            }))}
-            value={layout}
-            onChange={panelService.setLayout}
-          />
-        )}
+        {getAvailableLayouts(panel).length > 1 && <LayoutSwitch />}
         {hasReplyKey && <ReplyKey />}
       </View>
       <MicrophoneAccessCard />

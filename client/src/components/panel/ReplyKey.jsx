@@ -2,7 +2,6 @@ import {REPLY_KEY_ID} from '@cuedial/protocol';
 import {StyleSheet} from 'react-native';
 import {KeyTone} from '../../domain/keyStatus';
 import {useReplyStatus} from '../../hooks/useReplyStatus';
-import {useTalkBlocker} from '../../hooks/useTalkBlocker';
 import {keyColors, radii, sizes, spacing} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import Icon from '../common/Icon';
@@ -19,8 +18,8 @@ const getTone = ({isOpen, isDisabled, talkerCount}) => {
 };
 
 const ReplyKey = () => {
-  const {isOpen, targetName, talkerCount} = useReplyStatus();
-  const isDisabled = useTalkBlocker() !== null || !targetName;
+  const {isOpen, targetName, talkerCount, unavailableReason} = useReplyStatus();
+  const isDisabled = unavailableReason !== null;
   const {fill, border, label} =
     keyColors[getTone({isOpen, isDisabled, talkerCount})];
 
@@ -31,6 +30,7 @@ const ReplyKey = () => {
       valueText={targetName}
       isOpen={isOpen}
       isDisabled={isDisabled}
+      unavailableReason={unavailableReason}
       style={[styles.key, {backgroundColor: fill, borderColor: border}]}>
       <Icon name={isOpen ? 'microphone' : 'reply'} size={18} color={label} />
       <ControlLabel variant="detailStrong" color={label}>

@@ -1,15 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {AudioRoute} from '../../domain/audioRoute';
 import {openTab} from '../../navigation/openTab';
 import {Route} from '../../navigation/routes';
 import {useAudioStore} from '../../stores/audioStore';
+import {ROUTE_APPEARANCES} from '../device/routeAppearances';
 import Chip from './Chip';
-
-const ROUTE_APPEARANCES = {
-  [AudioRoute.SPEAKER]: {icon: 'volume-high', text: 'Speaker'},
-  [AudioRoute.WIRED]: {icon: 'headset', text: 'Headset'},
-  [AudioRoute.BLUETOOTH]: {icon: 'bluetooth-audio', text: 'Bluetooth'},
-};
 
 /** Opens Settings instead of cycling routes: a stray tap must not put IFB on the loudspeaker. */
 const RouteChip = ({isCompact}) => {

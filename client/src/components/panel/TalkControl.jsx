@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useServices} from '../../hooks/useServices';
@@ -6,7 +7,8 @@ import {getActivationProps} from './activationProps';
 
 /**
  * The touch surface of everything that opens the microphone. `isDisabled` is only reported to
- * screen readers: the talk service decides whether a press opens anything.
+ * screen readers: the talk service decides whether a press opens anything. If set,
+ * `unavailableReason` is shown as a notice on each press.
  */
 const TalkControl = ({
   controlId,
@@ -14,22 +16,37 @@ const TalkControl = ({
   valueText,
   isOpen,
   isDisabled,
+  unavailableReason,
   shouldAcceptTouch,
   simultaneousWith,
   touchAction,
   style,
   children,
 }) => {
-  const {talk} = useServices();
+  const {talk, notices} = useServices();
+  const showUnavailableNotice = useCallback(() => {
+    if (unavailableReason) {
+      notices.showNotice({
+        title: 'Nobody can hear you',
+        detail: unavailableReason,
+        tone: 'warning',
+      });
+    }
+  }, [notices, unavailableReason]);
+  const toggleTalk = () => {
+    talk.toggleControl(controlId);
+    showUnavailableNotice();
+  };
   const gesture = useTalkGesture(controlId, {
     shouldAcceptTouch,
     simultaneousWith,
+    onPress: showUnavailableNotice,
   });
 
   return (
     <GestureDetector gesture={gesture} touchAction={touchAction}>
       <View
-        {...getActivationProps(() => talk.toggleControl(controlId))}
+        {...getActivationProps(toggleTalk)}
         aria-label={label}
         aria-valuetext={valueText}
         aria-selected={isOpen}
