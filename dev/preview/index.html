@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Cuedial preview</title>
+    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="./page/page.css" />
+    <link rel="stylesheet" href="./page/deviceCard.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./page/main.jsx"></script>
+  </body>
+</html>
