@@ -48,6 +48,10 @@ export const findOpenGroupKey = (key, panel, openKeyIds) =>
       isGroupMember(key, groupKey),
   );
 
+/** A talk-only group key shows no tally: it would light for every talker on all its channels. */
+export const getTalkerIds = (key, tally) =>
+  tally && (key.canListen || key.type !== 'group') ? tally.talkerIds : [];
+
 export const isBlockedByFeedLimit = (key, panel, settings) =>
   isProgramKey(key) &&
   exceedsFeedLimit([...getListeningKeys(settings, panel), key]);
@@ -169,14 +173,14 @@ export const summarizeTalkSegment = status => {
 
 /** Returns `{tone, text}` for the lower half of a dial key. */
 export const summarizeListenSegment = (status, volume) => {
+  if (!status.hasListenControls && !status.isAlwaysHeard) {
+    return createSummary(KeyTone.INERT, status.talkerNames || 'No listen');
+  }
   if (status.talkerNames) {
     return createSummary(KeyTone.TALLY, status.talkerNames);
   }
   if (status.isAlwaysHeard) {
     return createSummary(KeyTone.LISTENING, 'Always on');
-  }
-  if (!status.hasListenControls) {
-    return createSummary(KeyTone.INERT, 'No listen');
   }
   if (!status.isListening) {
     return createSummary(

@@ -3,6 +3,7 @@ import {getKeySettings} from '../domain/keySettings';
 import {
   findOpenGroupKey,
   getKeyTraits,
+  getTalkerIds,
   isBlockedByFeedLimit,
 } from '../domain/keyStatus';
 import {isProgramKey} from '../domain/panelRules';
@@ -40,7 +41,7 @@ export const useKeyStatus = (key, panel) => {
   );
   // Presence and signal state are unknown while the socket is down.
   const isConnected = useSessionStore(session => session.isSocketConnected);
-  const talkerNames = useUserNames(tally?.talkerIds);
+  const talkerNames = useUserNames(getTalkerIds(key, tally));
   const callerName = useUserNames(call && [call.fromUserId]);
 
   return {

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {getKeySettings} from '../../domain/keySettings';
+import {getTalkerIds} from '../../domain/keyStatus';
 import {useFlash} from '../../hooks/useFlash';
 import {useCallStore} from '../../stores/callStore';
 import {usePanelStore} from '../../stores/panelStore';
@@ -19,7 +20,7 @@ const PageButton = ({keys, firstKeyNumber, isSelected, style, onPress}) => {
     keys.some(key => openKeyIds.includes(key.id)),
   );
   const hasTally = usePanelStore(({tallyByKeyId}) =>
-    keys.some(key => tallyByKeyId[key.id]?.talkerIds.length > 0),
+    keys.some(key => getTalkerIds(key, tallyByKeyId[key.id]).length > 0),
   );
   const hasCall = useCallStore(({callsByKeyId}) =>
     keys.some(key => key.id in callsByKeyId),

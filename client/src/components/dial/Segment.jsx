@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {keyColors, opacities} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import Icon from '../common/Icon';
-import {getActivationProps} from '../panel/activationProps';
+import {getActivationProps} from '../common/activationProps';
 import SegmentShape from './SegmentShape';
 
 const MIN_FONT_SIZE = 11;

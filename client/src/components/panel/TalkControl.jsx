@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useServices} from '../../hooks/useServices';
 import {useTalkGesture} from '../../hooks/useTalkGesture';
-import {getActivationProps} from './activationProps';
+import {getActivationProps} from '../common/activationProps';
 
 /**
  * The touch surface of everything that opens the microphone. `isDisabled` is only reported to
