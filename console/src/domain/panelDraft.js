@@ -69,16 +69,28 @@ const mergeKey = (baseKey, localKey, remoteKey) => {
     : localKey;
 };
 
+/** Returns the key ids of `primary`, with each further id of `secondary` before its successor. */
+const mergeKeyOrder = (primary, secondary) => {
+  const keyIds = primary.keys.map(key => key.id);
+  let successorIndex = keyIds.length;
+  for (const {id} of secondary.keys.toReversed()) {
+    if (keyIds.includes(id)) {
+      successorIndex = keyIds.indexOf(id);
+    } else {
+      keyIds.splice(successorIndex, 0, id);
+    }
+  }
+  return keyIds;
+};
+
 /** Three-way merge of two edits of `base`. Where both changed the same value, `local` wins. */
 export const mergePanels = ({base, local, remote}) => {
-  const orderedKeys =
-    isReordered(base, remote) && !isReordered(base, local)
-      ? [...remote.keys, ...local.keys]
-      : [...local.keys, ...remote.keys];
-  const keyIds = new Set(orderedKeys.map(key => key.id));
+  const keyIds = isReordered(base, local)
+    ? mergeKeyOrder(local, remote)
+    : mergeKeyOrder(remote, local);
   return {
     layout: local.layout === base.layout ? remote.layout : local.layout,
-    keys: [...keyIds]
+    keys: keyIds
       .map(keyId =>
         mergeKey(...[base, local, remote].map(panel => findKey(panel, keyId))),
       )

@@ -14,8 +14,13 @@ export const useSchemaForm = ({schema, initialValues, onSubmit}) => {
     transformValues: values => schema.parse(values),
   });
 
-  const focusFirstError = errors =>
-    form.getInputNode(Object.keys(errors)[0])?.focus();
+  const focusFirstError = errors => {
+    const input = form.getInputNode(
+      Object.keys(initialValues).find(field => field in errors),
+    );
+    input?.focus();
+    input?.scrollIntoView({block: 'nearest'});
+  };
 
   const submitValues = async values => {
     setSubmitError(null);

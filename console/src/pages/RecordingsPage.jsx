@@ -48,7 +48,7 @@ const RecordingsPage = () => {
                 <RecordingTable
                   recordings={recordings}
                   selectedId={selectedRecording?.id}
-                  onPlay={setSelectedRecording}
+                  onSelect={setSelectedRecording}
                   onDelete={confirmDeletion}
                 />
               </Paper>

@@ -10,18 +10,17 @@ import {
   Title,
 } from '@mantine/core';
 import {useDocumentTitle} from '@mantine/hooks';
-import {useQuery} from '@tanstack/react-query';
 import ErrorAlert from '../components/common/ErrorAlert';
 import Logo from '../components/common/Logo';
 import WarningAlert from '../components/common/WarningAlert';
+import {useConsoleHeading} from '../hooks/useConsoleHeading';
 import {useSchemaForm} from '../hooks/useSchemaForm';
-import {serverInfoQuery} from '../services/queries';
 import {signIn} from '../services/sessionService';
 import {useSessionStore} from '../stores/sessionStore';
 
 const SignInPage = () => {
   useDocumentTitle('Sign in · Cuedial');
-  const {data: serverInfo} = useQuery(serverInfoQuery);
+  const {title, subtitle} = useConsoleHeading();
   const signOutMessage = useSessionStore(state => state.signOutMessage);
   const form = useSchemaForm({
     schema: loginRequestSchema,
@@ -34,12 +33,10 @@ const SignInPage = () => {
       <Stack w="100%" maw={400} gap="lg">
         <Stack align="center" gap={4} ta="center">
           <Logo size={64} />
-          <Title order={1} mt="sm">
-            Cuedial console
+          <Title order={1} dir="auto" mt="sm">
+            {title}
           </Title>
-          <Text dir="auto" c="dimmed" mih="1lh">
-            {serverInfo?.name}
-          </Text>
+          <Text c="dimmed">{subtitle}</Text>
         </Stack>
         <Paper p="lg">
           <Stack component="form" noValidate onSubmit={form.handleSubmit}>

@@ -14,6 +14,7 @@ html {
 }
 
 .mantine-Input-wrapper {
+  --input-height-sm: var(--cuedial-touch-size);
   --input-height-md: var(--cuedial-touch-size);
 }
 
@@ -34,6 +35,10 @@ html {
   min-height: var(--cuedial-touch-size);
 }
 
+.mantine-Modal-content {
+  scroll-padding-block: 6.5rem;
+}
+
 .mantine-Modal-header {
   padding-block: var(--mantine-spacing-sm);
 }
@@ -51,6 +56,7 @@ html {
 .mantine-SegmentedControl-label {
   display: grid;
   min-height: 2.25rem;
+  padding-inline: 0.25rem;
   place-items: center;
 }
 
@@ -72,4 +78,10 @@ html {
 /* The last column of every table holds the row's actions. */
 .mantine-Table-td:last-child {
   padding-inline: 0 0.5rem;
+}
+
+@media (max-width: 36em) {
+  .mantine-Button-root {
+    --button-padding-x-md: 0.75rem;
+  }
 }

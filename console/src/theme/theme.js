@@ -39,7 +39,16 @@ export const theme = createTheme({
   respectReducedMotion: true,
   components: {
     ActionIcon: {defaultProps: {size: 44, variant: 'subtle', color: 'gray'}},
-    Badge: {defaultProps: {variant: 'light', size: 'lg', tt: 'none', fw: 600}},
+    Badge: {
+      defaultProps: {
+        variant: 'light',
+        size: 'lg',
+        tt: 'none',
+        fz: 'xs',
+        fw: 600,
+        px: 8,
+      },
+    },
     Button: {defaultProps: {size: 'md', fz: 'sm'}},
     InputWrapper: {
       defaultProps: {

@@ -59,8 +59,8 @@ const IngestDialog = ({channel: initialChannel, onClose}) => {
       onClose={onClose}>
       <Stack>
         <Text size="sm">
-          Send Opus audio from any encoder that supports WHIP, such as OBS or
-          GStreamer.
+          Enter the address and token in an encoder that sends Opus audio over
+          WHIP.
         </Text>
         <CopyField label="Ingest address" value={getWhipUrl(channel.id)} />
         {token ? (

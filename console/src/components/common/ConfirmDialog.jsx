@@ -1,12 +1,13 @@
-import {Button, getDefaultZIndex, Group, Stack} from '@mantine/core';
+import {Button, getDefaultZIndex, Stack} from '@mantine/core';
 import Dialog from './Dialog';
-import ErrorAlert from './ErrorAlert';
+import DialogActions from './DialogActions';
 
 const ConfirmDialog = ({
   title,
   confirmLabel,
   cancelLabel = 'Cancel',
   isPending,
+  warning,
   error,
   onConfirm,
   onClose,
@@ -20,15 +21,14 @@ const ConfirmDialog = ({
     onClose={onClose}>
     <Stack fz="sm">
       {children}
-      <ErrorAlert error={error} />
-      <Group justify="flex-end" gap="sm" mt="xs">
+      <DialogActions warning={warning} error={error}>
         <Button variant="default" data-autofocus onClick={onClose}>
           {cancelLabel}
         </Button>
         <Button color="red" loading={isPending} onClick={onConfirm}>
           {confirmLabel}
         </Button>
-      </Group>
+      </DialogActions>
     </Stack>
   </Dialog>
 );

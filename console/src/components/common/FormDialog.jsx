@@ -1,12 +1,12 @@
-import {Button, Group, Stack} from '@mantine/core';
+import {Button, Stack} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
 import {useUnsavedChanges} from '../../hooks/useUnsavedChanges';
 import Dialog from './Dialog';
 import DiscardChangesDialog from './DiscardChangesDialog';
-import ErrorAlert from './ErrorAlert';
+import DialogActions from './DialogActions';
 
 /** @param {object} props.form The result of `useSchemaForm`. */
-const FormDialog = ({title, form, submitLabel, onClose, children}) => {
+const FormDialog = ({title, form, submitLabel, warning, onClose, children}) => {
   const [isConfirming, confirmation] = useDisclosure(false);
   const isDirty = form.isDirty();
   useUnsavedChanges(isDirty);
@@ -31,15 +31,14 @@ const FormDialog = ({title, form, submitLabel, onClose, children}) => {
         onClose={requestClose}>
         <Stack component="form" noValidate onSubmit={form.handleSubmit}>
           {children}
-          <ErrorAlert error={form.submitError} />
-          <Group justify="flex-end" gap="sm" mt="xs">
+          <DialogActions warning={warning} error={form.submitError}>
             <Button variant="default" onClick={requestClose}>
               Cancel
             </Button>
             <Button type="submit" loading={form.submitting}>
               {submitLabel}
             </Button>
-          </Group>
+          </DialogActions>
         </Stack>
       </Dialog>
       {isConfirming && (

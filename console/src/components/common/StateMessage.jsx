@@ -16,7 +16,7 @@ const StateMessage = ({icon, color = 'gray', title, description, children}) => (
     }}
     px="md"
     py={40}>
-    {children && <EmptyState.Actions>{children}</EmptyState.Actions>}
+    {children && <EmptyState.Actions mt="xs">{children}</EmptyState.Actions>}
   </EmptyState>
 );
 

@@ -1,6 +1,6 @@
 import {Button, Menu, Text} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
-import {mdiChevronDown, mdiLogout} from '@mdi/js';
+import {mdiAccountCircleOutline, mdiLogout} from '@mdi/js';
 import {useQuery} from '@tanstack/react-query';
 import {usersQuery} from '../../services/queries';
 import {signOut} from '../../services/sessionService';
@@ -29,10 +29,18 @@ const AccountMenu = ({user}) => {
           <Button
             variant="default"
             radius="xl"
-            maw="min(40vw, 15rem)"
-            aria-label={`Account of ${displayName}`}
-            rightSection={<Icon path={mdiChevronDown} />}>
-            <Text span inherit dir="auto" lh="md" truncate>
+            px={10}
+            maw={240}
+            aria-label={`Account of ${displayName}`}>
+            <Icon path={mdiAccountCircleOutline} size={22} />
+            <Text
+              span
+              inherit
+              dir="auto"
+              lh="md"
+              px={8}
+              truncate
+              visibleFrom="xs">
               {displayName}
             </Text>
           </Button>

@@ -1,10 +1,9 @@
 import {AppShell, Group, Stack} from '@mantine/core';
 import {useElementSize} from '@mantine/hooks';
-import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {Outlet, ScrollRestoration} from 'react-router';
 import {useCompactLayout} from '../../hooks/useCompactLayout';
-import {serverInfoQuery} from '../../services/queries';
+import {useConsoleHeading} from '../../hooks/useConsoleHeading';
 import {startSessionServices} from '../../services/sessionService';
 import ItemSummary from '../common/ItemSummary';
 import Logo from '../common/Logo';
@@ -19,7 +18,7 @@ const TITLE_BAR_HEIGHT = 64;
 
 const ConsoleFrame = ({user}) => {
   const isCompact = useCompactLayout();
-  const {data: serverInfo} = useQuery(serverInfoQuery);
+  const {title, subtitle} = useConsoleHeading();
   const {ref: bannersRef, height: bannersHeight} = useElementSize();
   useEffect(startSessionServices, []);
 
@@ -34,9 +33,10 @@ const ConsoleFrame = ({user}) => {
       <AppShell.Header>
         <Group h={TITLE_BAR_HEIGHT} px="md" wrap="nowrap">
           <ItemSummary
+            isSingleLine
             leading={<Logo size={36} />}
-            name={serverInfo?.name}
-            detail="Cuedial console"
+            name={title}
+            detail={subtitle}
           />
           <AccountMenu user={user} />
         </Group>

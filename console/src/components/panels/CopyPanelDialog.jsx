@@ -37,6 +37,18 @@ const CopyPanelDialog = ({owner, onClose}) => {
       }
       submitLabel="Copy panel"
       form={form}
+      warning={
+        overwrittenNames.length > 0 &&
+        !form.submitting && (
+          <WarningAlert>
+            <Text size="sm" lineClamp={3}>
+              This replaces the keys of{' '}
+              {formatCount(overwrittenNames.length, 'user')}:{' '}
+              {formatNames(overwrittenNames)}.
+            </Text>
+          </WarningAlert>
+        )
+      }
       onClose={onClose}>
       <Text size="sm">
         Each user gets their own copy of the keys and the initial layout,
@@ -46,15 +58,6 @@ const CopyPanelDialog = ({owner, onClose}) => {
         users={users.filter(user => user.id !== owner.id)}
         {...form.getInputProps('userIds')}
       />
-      {overwrittenNames.length > 0 && !form.submitting && (
-        <WarningAlert>
-          <Text size="sm" lineClamp={3}>
-            This replaces the keys of{' '}
-            {formatCount(overwrittenNames.length, 'user')}:{' '}
-            {formatNames(overwrittenNames)}.
-          </Text>
-        </WarningAlert>
-      )}
     </FormDialog>
   );
 };

@@ -1,4 +1,4 @@
-import {Badge, Group, UnstyledButton} from '@mantine/core';
+import {Badge, UnstyledButton} from '@mantine/core';
 import {
   mdiDragVertical,
   mdiEarHearing,
@@ -50,7 +50,7 @@ const KeyRow = ({
           name={label}
           detail={`${type.label} · ${formatNames(targetNames)}`}
         />
-        <Group gap={6}>
+        <div className={classes.permissions}>
           {canTalk && (
             <Badge leftSection={<Icon path={mdiMicrophone} size={14} />}>
               {TALK_MODES[talkMode].summary}
@@ -59,12 +59,13 @@ const KeyRow = ({
           {canListen && (
             <Badge
               color="green"
+              className={classes.listenBadge}
               leftSection={<Icon path={mdiHeadphones} size={14} />}>
               Listen
             </Badge>
           )}
           {!canTalk && !canListen && <Badge color="gray">No audio</Badge>}
-        </Group>
+        </div>
       </UnstyledButton>
       <RowMenu name={label} items={menuItems} />
     </li>

@@ -37,7 +37,22 @@
   padding: 0.625rem 0.25rem 0.625rem 0;
 }
 
+.permissions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.25rem;
+}
+
 @media (min-width: 36em) {
+  .permissions {
+    display: grid;
+    grid-template-columns: auto 4.75rem;
+  }
+
+  .listenBadge {
+    grid-column: 2;
+  }
+
   .summary {
     flex-direction: row;
     align-items: center;

@@ -5,8 +5,13 @@ import {describePanelOwner} from '../../domain/vocabulary';
 import ItemSummary from '../common/ItemSummary';
 import UserAvatar from '../users/UserAvatar';
 
+const revealElement = element => {
+  element?.scrollIntoView({block: 'nearest', container: 'nearest'});
+};
+
 const PanelOwnerLink = ({user, isSelected}) => (
   <NavLink
+    ref={isSelected ? revealElement : undefined}
     component={Link}
     to={`/panels/${user.id}`}
     aria-current={isSelected ? 'page' : undefined}
@@ -14,6 +19,7 @@ const PanelOwnerLink = ({user, isSelected}) => (
     px={8}
     label={
       <ItemSummary
+        isSingleLine
         leading={<UserAvatar user={user} />}
         name={user.displayName}
         detail={describePanelOwner(user.role, user.keyCount)}

@@ -13,6 +13,8 @@ const PanelOwnerList = ({users, selectedUserId}) => {
       component="section"
       aria-label="Panel owners"
       flex="none"
+      pos={{md: 'sticky'}}
+      top="calc(var(--app-shell-header-offset) + 1rem)"
       w={{base: '100%', md: 264}}>
       <SearchInput
         label="Search users"

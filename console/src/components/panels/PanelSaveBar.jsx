@@ -1,9 +1,11 @@
-import {Button, Group, Text} from '@mantine/core';
+import {Box, Button, Group} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
+import {describePanelChanges} from '../../domain/panelChanges';
 import {isolateName} from '../../domain/text';
 import BottomBar from '../common/BottomBar';
 import DiscardChangesDialog from '../common/DiscardChangesDialog';
 import ErrorAlert from '../common/ErrorAlert';
+import ItemSummary from '../common/ItemSummary';
 import PanelConflictAlert from './PanelConflictAlert';
 
 /** Names the key that a `field` such as `keys.2.targetUserId` refers to. */
@@ -26,9 +28,12 @@ const PanelSaveBar = ({editor, savedPanel}) => {
         <ErrorAlert error={describeSaveError(editor)} />
       )}
       <Group gap={8} justify="flex-end">
-        <Text size="sm" fw={600} pl={4} mr="auto">
-          Not saved
-        </Text>
+        <Box flex="1 1 12rem" miw={0} pl={4}>
+          <ItemSummary
+            name="Not saved"
+            detail={`You ${describePanelChanges(editor.base, editor.draft)}.`}
+          />
+        </Box>
         <Button
           variant="default"
           disabled={editor.isSaving}

@@ -1,4 +1,4 @@
-import {Box, Button, Group, Text} from '@mantine/core';
+import {Box, Button, Flex, Group, Text} from '@mantine/core';
 import {mdiPodcast} from '@mdi/js';
 import {useCurrentChannel} from '../../hooks/useCurrentChannel';
 import {useDialog} from '../../hooks/useDialog';
@@ -24,7 +24,9 @@ const APPEARANCE_BY_STATE = {
 const PublicationBar = ({publication}) => {
   const channel = useCurrentChannel(publication.channel);
   const [dialog, openDialog] = useDialog();
-  const {color, label} = APPEARANCE_BY_STATE[publication.state];
+  const {state, inputLabel, failureMessage} = publication;
+  const {color, label} = APPEARANCE_BY_STATE[state];
+  const isActive = isPublicationActive(publication);
 
   return (
     <Group
@@ -37,30 +39,37 @@ const PublicationBar = ({publication}) => {
       gap="sm"
       wrap="nowrap">
       <Icon path={mdiPodcast} size={24} />
-      <Box role="status" flex={1} miw={0}>
-        <Text size="sm" fw={600} truncate>
-          {label} <bdi>{channel.name}</bdi>
-        </Text>
-        <Text
-          size="xs"
-          c="dark.1"
-          lineClamp={publication.failureMessage ? 3 : 1}>
-          {publication.failureMessage ?? publication.inputLabel}
-        </Text>
-      </Box>
-      {isPublicationActive(publication) ? (
-        <>
-          <Box w={{base: 78, sm: 240}}>
+      <Flex
+        flex={1}
+        miw={0}
+        gap={4}
+        direction={{base: 'column', sm: 'row'}}
+        align={{sm: 'center'}}>
+        <Box role="status" flex={1} miw={0}>
+          <Text size="sm" fw={600} truncate>
+            {label} <bdi>{channel.name}</bdi>
+          </Text>
+          <Text
+            size="xs"
+            c="dark.1"
+            visibleFrom={failureMessage ? undefined : 'sm'}>
+            {failureMessage ?? inputLabel}
+          </Text>
+        </Box>
+        {isActive && (
+          <Box w={{sm: 240}}>
             <LevelMeter
               getPeakLevel={() => getPublicationPeakLevel(channel.id)}
             />
           </Box>
-          <Button
-            variant="default"
-            onClick={() => openDialog(StopPublishingDialog, {channel})}>
-            Stop
-          </Button>
-        </>
+        )}
+      </Flex>
+      {isActive ? (
+        <Button
+          variant="default"
+          onClick={() => openDialog(StopPublishingDialog, {channel})}>
+          Stop
+        </Button>
       ) : (
         <Button variant="default" onClick={() => stopPublication(channel.id)}>
           Dismiss

@@ -1,11 +1,11 @@
-import {Button, Group, Input, Select, Stack, Text} from '@mantine/core';
+import {Button, Input, Select, Stack, Text} from '@mantine/core';
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useAudioInputPreview} from '../../hooks/useAudioInputPreview';
 import {useCurrentChannel} from '../../hooks/useCurrentChannel';
 import {startPublication} from '../../services/publishing/publicationService';
 import Dialog from '../common/Dialog';
-import ErrorAlert from '../common/ErrorAlert';
+import DialogActions from '../common/DialogActions';
 import WarningAlert from '../common/WarningAlert';
 import LevelMeter from './LevelMeter';
 
@@ -29,6 +29,13 @@ const PublishDialog = ({channel: initialChannel, onClose}) => {
       }
       onClose={onClose}>
       <Stack>
+        {hasIngestToken && (
+          <WarningAlert>
+            {hasSignal
+              ? 'Another source is publishing this feed. Starting here disconnects it and replaces its ingest token.'
+              : "Starting replaces this feed's ingest token. An encoder that has the current one will need a new one."}
+          </WarningAlert>
+        )}
         <Select
           label="Audio input"
           placeholder={
@@ -54,15 +61,7 @@ const PublishDialog = ({channel: initialChannel, onClose}) => {
           Publishing continues on every console page. Keep this tab open and the
           computer awake.
         </Text>
-        {hasIngestToken && (
-          <WarningAlert>
-            {hasSignal
-              ? 'Another source is publishing this feed. Starting here disconnects it and replaces its ingest token.'
-              : "Starting replaces this feed's ingest token. An encoder that has the current one will need a new one."}
-          </WarningAlert>
-        )}
-        <ErrorAlert error={preview.error ?? error} />
-        <Group justify="flex-end" gap="sm" mt="xs">
+        <DialogActions error={preview.error ?? error}>
           <Button variant="default" disabled={isPending} onClick={onClose}>
             Cancel
           </Button>
@@ -76,7 +75,7 @@ const PublishDialog = ({channel: initialChannel, onClose}) => {
               Start publishing
             </Button>
           )}
-        </Group>
+        </DialogActions>
       </Stack>
     </Dialog>
   );

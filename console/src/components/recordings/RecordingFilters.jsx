@@ -3,16 +3,21 @@ import {DateTimePicker} from '@mantine/dates';
 import {useQuery} from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import {DATE_TIME_FORMAT} from '../../domain/formats';
+import {useCompactLayout} from '../../hooks/useCompactLayout';
 import {channelsQuery} from '../../services/queries';
 
 const RecordingFilters = ({filter, onChange}) => {
   const {data: channels = []} = useQuery(channelsQuery);
+  const isCompact = useCompactLayout();
 
   const getTimeProps = field => ({
-    size: 'md',
+    // The medium calendar is wider than a small phone.
+    size: isCompact ? 'sm' : 'md',
     clearable: true,
+    highlightToday: true,
+    weekendDays: [],
     placeholder: 'Any time',
-    valueFormat: DATE_TIME_FORMAT,
+    valueFormat: isCompact ? 'D MMM, HH:mm' : DATE_TIME_FORMAT,
     clearButtonProps: {'aria-label': 'Clear time'},
     submitButtonProps: {'aria-label': 'Apply time'},
     value: filter[field]
@@ -23,9 +28,10 @@ const RecordingFilters = ({filter, onChange}) => {
   });
 
   return (
-    <SimpleGrid cols={{base: 1, xs: 3}} spacing="sm">
+    <SimpleGrid cols={isCompact ? 2 : 3} spacing="sm">
       <Select
         label="Channel"
+        style={isCompact ? {gridColumn: 'span 2'} : undefined}
         placeholder="All channels"
         clearable
         clearButtonProps={{'aria-label': 'Clear channel'}}

@@ -1,4 +1,4 @@
-import {Group, Slider, Text} from '@mantine/core';
+import {Group, Slider} from '@mantine/core';
 import {
   mdiClose,
   mdiFastForward10,
@@ -39,12 +39,8 @@ const RecordingPlayer = ({recording, onClose}) => {
         style={{fontVariantNumeric: 'tabular-nums'}}>
         <ItemSummary
           name={recording.channelName}
-          detail={
-            <Text inherit truncate>
-              {formatPosition(positionSeconds)} ·{' '}
-              {formatDate(getTimeAtPosition(positionSeconds))}
-            </Text>
-          }
+          detail={`${formatPosition(positionSeconds)} · ${formatDate(getTimeAtPosition(positionSeconds))}`}
+          isSingleLine
         />
         <IconButton
           icon={mdiRewind10}

@@ -1,5 +1,5 @@
 import {Table} from '@mantine/core';
-import {mdiDeleteOutline, mdiDownload, mdiPlay, mdiVolumeHigh} from '@mdi/js';
+import {mdiDeleteOutline, mdiDownload, mdiPlay, mdiStop} from '@mdi/js';
 import {
   formatClockTime,
   formatDate,
@@ -26,7 +26,13 @@ const downloadRecording = async recordingId => {
   }
 };
 
-const RecordingRow = ({recording, isCompact, isSelected, onPlay, onDelete}) => {
+const RecordingRow = ({
+  recording,
+  isCompact,
+  isSelected,
+  onSelect,
+  onDelete,
+}) => {
   const {id, channelName, startedAt, endedAt, durationMs, sizeBytes} =
     recording;
   const name = `${channelName}, ${formatDateTime(startedAt)}`;
@@ -42,23 +48,28 @@ const RecordingRow = ({recording, isCompact, isSelected, onPlay, onDelete}) => {
         <ItemSummary
           leading={
             <IconButton
-              icon={isSelected ? mdiVolumeHigh : mdiPlay}
-              label={`Play ${name}`}
+              icon={isSelected ? mdiStop : mdiPlay}
+              label={`${isSelected ? 'Stop' : 'Play'} ${name}`}
               radius="xl"
               color="blue"
               variant={isSelected ? 'filled' : 'light'}
-              onClick={onPlay}
+              onClick={() => onSelect(isSelected ? null : recording)}
             />
           }
           name={channelName}
-          detail={isCompact ? formatDateTime(startedAt) : formatDate(startedAt)}
+          detail={
+            isCompact ? (
+              <>
+                {formatDateTime(startedAt)}
+                <div>{length}</div>
+              </>
+            ) : (
+              formatDate(startedAt)
+            )
+          }
         />
       </Table.Td>
-      {isCompact ? (
-        <Table.Td w={84} px={0} ta="right">
-          {length}
-        </Table.Td>
-      ) : (
+      {!isCompact && (
         <>
           <Table.Td>
             {formatClockTime(startedAt)} –{' '}

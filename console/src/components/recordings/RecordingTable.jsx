@@ -2,7 +2,7 @@ import {Table} from '@mantine/core';
 import {useCompactLayout} from '../../hooks/useCompactLayout';
 import RecordingRow from './RecordingRow';
 
-const RecordingTable = ({recordings, selectedId, onPlay, onDelete}) => {
+const RecordingTable = ({recordings, selectedId, onSelect, onDelete}) => {
   const isCompact = useCompactLayout();
 
   return (
@@ -27,7 +27,7 @@ const RecordingTable = ({recordings, selectedId, onPlay, onDelete}) => {
             recording={recording}
             isCompact={isCompact}
             isSelected={recording.id === selectedId}
-            onPlay={() => onPlay(recording)}
+            onSelect={onSelect}
             onDelete={() => onDelete(recording)}
           />
         ))}

@@ -14,6 +14,7 @@ const DeleteUserDialog = ({user, onClose}) => (
     confirmLabel="Delete user"
     successMessage="User deleted"
     sendRequest={() => deleteUser(user.id)}
+    warning={<OwnAccountWarning user={user} />}
     onClose={onClose}>
     They are signed out at once. This also deletes:
     <List size="sm" spacing={4}>
@@ -23,8 +24,7 @@ const DeleteUserDialog = ({user, onClose}) => (
       <List.Item>direct keys to them, and their place in group keys</List.Item>
       <List.Item>their one-to-one chats</List.Item>
     </List>
-    Recordings are kept. You cannot undo this.
-    <OwnAccountWarning user={user} />
+    Recordings and their channel messages are kept. You cannot undo this.
   </ConfirmRequestDialog>
 );
 

@@ -12,10 +12,10 @@ const DisableUserDialog = ({user, onClose}) => (
     confirmLabel="Disable account"
     successMessage="Account disabled"
     sendRequest={() => updateUser(user.id, {disabled: true})}
+    warning={<OwnAccountWarning user={user} />}
     onClose={onClose}>
     Their microphone closes and they are signed out at once. Their panel is kept
     for when you enable the account again.
-    <OwnAccountWarning user={user} />
   </ConfirmRequestDialog>
 );
 

@@ -27,6 +27,7 @@ const PasswordDialog = ({user, onClose}) => {
       title="Reset password"
       submitLabel="Reset password"
       form={form}
+      warning={<OwnAccountWarning user={user} />}
       onClose={onClose}>
       <Text size="sm">
         <b>
@@ -40,7 +41,6 @@ const PasswordDialog = ({user, onClose}) => {
         data-autofocus
         {...form.getInputProps('password')}
       />
-      <OwnAccountWarning user={user} />
     </FormDialog>
   );
 };

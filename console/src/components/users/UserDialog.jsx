@@ -62,6 +62,7 @@ const UserDialog = ({user, onClose}) => {
       title={user ? 'Edit user' : 'Add user'}
       submitLabel={user ? 'Save' : 'Add user'}
       form={form}
+      warning={user && role !== user.role && <OwnAccountWarning user={user} />}
       onClose={onClose}>
       <TextInput
         label="Display name"
@@ -99,7 +100,6 @@ const UserDialog = ({user, onClose}) => {
           {...form.getInputProps('duckDb')}
         />
       )}
-      {user && role !== user.role && <OwnAccountWarning user={user} />}
     </FormDialog>
   );
 };

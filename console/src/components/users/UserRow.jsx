@@ -1,4 +1,4 @@
-import {Anchor, Group, Table, Text} from '@mantine/core';
+import {Anchor, Group, Table} from '@mantine/core';
 import {memo} from 'react';
 import {Link} from 'react-router';
 import {formatCount} from '../../domain/text';
@@ -13,7 +13,7 @@ import UserStatus from './UserStatus';
 /** Subscribes to its own user's presence, so that a key press renders one row. */
 const UserRow = ({user, isCompact, hasIconActions, openDialog}) => {
   const presence = usePresenceStore(state => state.presenceByUserId[user.id]);
-  const roleLabel = ROLES[user.role].label;
+  const status = <UserStatus user={user} presence={presence} />;
 
   return (
     <Table.Tr>
@@ -22,16 +22,20 @@ const UserRow = ({user, isCompact, hasIconActions, openDialog}) => {
           leading={!isCompact && <UserAvatar user={user} />}
           name={user.displayName}
           detail={
-            <Text inherit truncate>
-              {isCompact ? roleLabel : user.username}
-            </Text>
+            isCompact ? (
+              <Group gap={8} wrap="nowrap">
+                {status}
+              </Group>
+            ) : (
+              user.username
+            )
           }
         />
       </Table.Td>
       {!isCompact && (
         <>
-          <Table.Td>{roleLabel}</Table.Td>
-          <Table.Td>
+          <Table.Td px={0}>{ROLES[user.role].label}</Table.Td>
+          <Table.Td px={0}>
             <Anchor
               component={Link}
               to={`/panels/${user.id}`}
@@ -43,12 +47,10 @@ const UserRow = ({user, isCompact, hasIconActions, openDialog}) => {
                 : formatCount(user.keyCount, 'key')}
             </Anchor>
           </Table.Td>
+          <Table.Td px={0}>{status}</Table.Td>
         </>
       )}
-      <Table.Td px={0}>
-        <UserStatus user={user} presence={presence} />
-      </Table.Td>
-      <Table.Td>
+      <Table.Td w={isCompact ? 100 : undefined}>
         <Group gap={4} justify="flex-end" wrap="nowrap">
           {presence?.talking && (
             <CloseMicrophoneButton user={user} isIconOnly={hasIconActions} />

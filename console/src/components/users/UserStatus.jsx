@@ -32,7 +32,7 @@ const UserStatus = ({user, presence}) => {
   return (
     <>
       <StatusLabel color={color}>{label}</StatusLabel>
-      <Text fz={13} c="dimmed" pl={16} truncate>
+      <Text fz={13} c="dimmed" flex={1} truncate>
         {detail}
       </Text>
     </>

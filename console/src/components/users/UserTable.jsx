@@ -8,21 +8,23 @@ const UserTable = ({users, openDialog}) => {
 
   return (
     <Table aria-label="Users">
-      <Table.Thead>
-        <Table.Tr>
-          <Table.Th>Name</Table.Th>
-          {!isCompact && (
-            <>
-              <Table.Th w={128}>Role</Table.Th>
-              <Table.Th w={108}>Panel</Table.Th>
-            </>
-          )}
-          <Table.Th w={{base: 80, sm: '16%', md: 200}} px={0}>
-            Status
-          </Table.Th>
-          <Table.Th w={hasIconActions ? 100 : 244} aria-label="Actions" />
-        </Table.Tr>
-      </Table.Thead>
+      {!isCompact && (
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th>Name</Table.Th>
+            <Table.Th w={{base: 108, md: 128}} px={0}>
+              Role
+            </Table.Th>
+            <Table.Th w={{base: 80, md: 104}} px={0}>
+              Panel
+            </Table.Th>
+            <Table.Th w={{base: 112, md: 180}} px={0}>
+              App status
+            </Table.Th>
+            <Table.Th w={hasIconActions ? 104 : 248} aria-label="Actions" />
+          </Table.Tr>
+        </Table.Thead>
+      )}
       <Table.Tbody>
         {users.map(user => (
           <UserRow

@@ -25,7 +25,7 @@ const convertError = axiosError => {
     ? new ProtocolError(code, message, {field, reason})
     : new ProtocolError(
         ErrorCode.UNAVAILABLE,
-        'Server not reachable. Check the connection and try again.',
+        'Server not reachable. Check the connection.',
       );
 };
 
