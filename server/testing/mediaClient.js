@@ -88,8 +88,12 @@ export function createMediaClient() {
   }
 
   return {
+    // The relay is made the DTLS client. As the server, libdatachannel 0.24.6 fails about one
+    // handshake in several thousand (a race fixed in 0.24.7); an app retries, but this client cannot.
     answerOffer: sdp =>
-      connection.answerOffer(writeNativeSdp(readLocalTransport(sdp))),
+      connection.answerOffer(
+        writeNativeSdp({...readLocalTransport(sdp), setup: 'active'}),
+      ),
 
     async waitUntilConnected() {
       await waitUntil(() => state !== 'connecting', {

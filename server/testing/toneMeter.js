@@ -8,7 +8,7 @@ const WINDOW_FRAME_COUNT = 10;
 const WARM_UP_FRAME_COUNT = 6;
 
 /** Returns the amplitude of `frequencyHz` in 16-bit `samples`: one Hann-windowed DFT bin. */
-function computeToneAmplitude(samples, frequencyHz) {
+export function computeToneAmplitude(samples, frequencyHz) {
   const radiansPerSample = (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
   let real = 0;
   let imaginary = 0;

@@ -22,6 +22,7 @@ export const ChildEvent = Object.freeze({
  * @param {string} parameters.name Names the child in logs and errors.
  * @param {URL} parameters.moduleUrl
  * @param {object} [parameters.options] Passed to the child's start function on every start.
+ * @param {string[]} [parameters.nodeFlags] The parent's flags, such as --watch, are not inherited.
  * @param {number} [parameters.heartbeatTimeoutMs] Time without a message before SIGKILL.
  * @param {number} [parameters.closeTimeoutMs] Time for the child's `close` before SIGKILL.
  * @returns An EventEmitter of `ChildEvent` and of the child's own events.
@@ -31,6 +32,7 @@ export async function superviseChild({
   moduleUrl,
   options,
   logger,
+  nodeFlags = [],
   heartbeatTimeoutMs = 2000,
   closeTimeoutMs = 2000,
 }) {
@@ -104,9 +106,8 @@ export async function superviseChild({
 
   async function startChild() {
     const startedAt = performance.now();
-    // Flags such as --inspect and --watch apply to the parent only.
     child = fork(moduleUrl, {
-      execArgv: [],
+      execArgv: nodeFlags,
       serialization: 'advanced',
       stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
     });
@@ -130,6 +131,7 @@ export async function superviseChild({
       throw error;
     }
     isReady = !isClosed;
+    logger.info({child: name, childPid: child.pid}, 'Child process started');
   }
 
   function scheduleRestart() {
