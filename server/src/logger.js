@@ -18,9 +18,13 @@ const serializeRequest = request => ({
 
 /** Creates a logger that writes one JSON object per line to standard output. */
 export const createLogger = level =>
-  pino({
-    level,
-    timestamp: pino.stdTimeFunctions.isoTime,
-    formatters: {level: label => ({level: label})},
-    serializers: {err: serializeError, req: serializeRequest},
-  });
+  pino(
+    {
+      level,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: {level: label => ({level: label})},
+      serializers: {err: serializeError, req: serializeRequest},
+    },
+    // Pino's default destination blocks the process once the disk that holds the log is full.
+    process.stdout,
+  );

@@ -8,6 +8,9 @@ function exitWithError(message) {
   process.exit(1);
 }
 
+// A log that cannot be written, such as one on a full disk, must not stop live audio.
+process.stdout.on('error', () => {});
+
 // The listeners stay installed: under `npm start`, Ctrl-C can arrive from both the terminal and npm.
 const shutdownSignal = new Promise(resolve => {
   process.on('SIGINT', resolve);
