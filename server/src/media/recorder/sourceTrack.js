@@ -5,12 +5,13 @@ import {
   SAMPLES_PER_MS,
 } from '../rtp/rtpPacket.js';
 
-/** The longest Opus packet, and also the length that the decoder conceals in one call. */
+/** The longest Opus packet. A gap of up to this length is concealed; a longer one is a pause. */
 const MAX_PACKET_SAMPLES = 120 * SAMPLES_PER_MS;
 const MAX_REORDER_SAMPLES = 1000 * SAMPLES_PER_MS;
 /** How far behind its arrival time a packet may be played. */
 const MAX_DELAY_SAMPLES = 1000 * SAMPLES_PER_MS;
-const LOST_PACKET = new Uint8Array(0);
+/** A packet with one empty 20 ms frame, which the decoder treats as lost and conceals. */
+const LOST_PACKET = Uint8Array.of(0xf8);
 
 /**
  * The jitter buffer and decoder of one talker or feed. A position is a sample index in the mix.
@@ -59,31 +60,41 @@ export function createSourceTrack() {
     return isDropped ? null : position;
   }
 
+  function addChunk(position, samples) {
+    decodedChunks.push({position, samples});
+    decodedEnd = position + samples.length;
+  }
+
+  function concealGap(gapEnd) {
+    for (
+      let position = decodedEnd;
+      position < gapEnd;
+      position += SAMPLES_PER_FRAME
+    ) {
+      addChunk(
+        position,
+        decodePayload(LOST_PACKET).subarray(0, gapEnd - position),
+      );
+    }
+  }
+
   function decodeRange(start, end) {
     while (queuedPackets.length > 0) {
       const {position, payload} = queuedPackets[0];
-      const gapSamples = position - decodedEnd;
       if (
-        gapSamples > 0 &&
-        gapSamples <= MAX_PACKET_SAMPLES &&
         decodedEnd >= start &&
-        decodedEnd < end
+        decodedEnd < end &&
+        position - decodedEnd <= MAX_PACKET_SAMPLES
       ) {
-        decodedChunks.push({
-          position: decodedEnd,
-          samples: decodePayload(LOST_PACKET).subarray(0, gapSamples),
-        });
-        decodedEnd = position;
+        concealGap(position);
       }
       if (position >= end) {
         return;
       }
       queuedPackets.shift();
-      // A negative gap marks a duplicate, or a packet that arrived after its concealment.
-      if (gapSamples >= 0) {
-        const samples = decodePayload(payload);
-        decodedChunks.push({position, samples});
-        decodedEnd = position + samples.length;
+      // An earlier position marks a duplicate, or a packet that arrived after its concealment.
+      if (position >= decodedEnd) {
+        addChunk(position, decodePayload(payload));
       }
     }
   }
