@@ -53,7 +53,12 @@ export async function startServer(config) {
 
     const url = formatUrl(config);
     logger.info(
-      {url, consoleUrl: `${url}/console/`, media: config.media},
+      {
+        url,
+        consoleUrl: `${url}/console/`,
+        media: config.media,
+        relayPid: services.relay.getPid(),
+      },
       'Cuedial is ready',
     );
     if (!(await services.users.hasAdministrator())) {
