@@ -14,16 +14,20 @@ export const mergeMessages = (messages, otherMessages) =>
     ).values(),
   ].sort((first, second) => first.sequence - second.sequence);
 
-/**
- * Returns the last sequence number before the first gap in `messages`, or 0 if there is no message.
- * The server numbers a thread's messages consecutively, so a gap means that messages were missed.
- */
-export const findContiguousSequence = messages =>
-  messages.find(
-    (message, index) => messages[index + 1]?.sequence !== message.sequence + 1,
-  )?.sequence ?? 0;
+export const isHistoryLoaded = history => history.firstSequence !== null;
 
-export const hasOlderMessages = messages => messages[0]?.sequence > 1;
+export const hasOlderMessages = history => history.firstSequence > 1;
+
+/**
+ * Returns the sequence up to which a loaded history is complete. The server numbers a thread's
+ * messages consecutively from 1, so a gap means that messages were missed.
+ */
+export const findContiguousSequence = ({messages, firstSequence}) =>
+  messages.reduce(
+    (lastSequence, {sequence}) =>
+      sequence === lastSequence + 1 ? sequence : lastSequence,
+    firstSequence - 1,
+  );
 
 /** Returns one row for each message, newest first, for an inverted list. */
 export const buildMessageRows = (storedMessages, queuedMessages) => {

@@ -22,7 +22,7 @@ const buildCallNotice = ({fromUserId, toKeyTarget}) => {
 
 export const createCallService = ({platform, realtime, notices}) => {
   const flashTimersByKeyId = new Map();
-  let keyDisplayCount = 0;
+  const keyDisplays = new Set();
 
   const stopFlash = keyId => {
     clearTimeout(flashTimersByKeyId.get(keyId));
@@ -48,7 +48,10 @@ export const createCallService = ({platform, realtime, notices}) => {
     const keyIds = call.keyIds.filter(findPanelKey);
     keyIds.forEach(keyId => startFlash(keyId, call.fromUserId));
     platform.vibrate(VIBRATION_PATTERN_MS);
-    if (keyIds.length === 0 || keyDisplayCount === 0) {
+    const isFlashVisible = [...keyDisplays].some(({isKeyVisible}) =>
+      keyIds.some(isKeyVisible),
+    );
+    if (!isFlashVisible) {
       notices.showNotice(buildCallNotice(call));
     }
   });
@@ -79,13 +82,14 @@ export const createCallService = ({platform, realtime, notices}) => {
     },
 
     /**
-     * Declares that the keys are on screen, where a flashing key needs no notice, until the
-     * returned function is called.
+     * Declares that keys are on screen until the returned function is called. A call needs no
+     * notice if `isKeyVisible(keyId)` holds for a key that it flashes.
      */
-    registerKeyDisplay() {
-      keyDisplayCount += 1;
+    registerKeyDisplay(isKeyVisible = () => true) {
+      const display = {isKeyVisible};
+      keyDisplays.add(display);
       return () => {
-        keyDisplayCount -= 1;
+        keyDisplays.delete(display);
       };
     },
 

@@ -2,7 +2,8 @@ import {create} from 'zustand';
 
 const EMPTY_HISTORY = Object.freeze({
   messages: [],
-  isLoaded: false,
+  /** The sequence from which messages have been fetched; null before the first page. */
+  firstSequence: null,
   loadError: null,
 });
 

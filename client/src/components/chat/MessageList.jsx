@@ -1,7 +1,16 @@
 import {useEffect, useMemo, useRef} from 'react';
-import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import {buildMessageRows, hasOlderMessages} from '../../domain/chatMessages';
+import {
+  buildMessageRows,
+  hasOlderMessages,
+  isHistoryLoaded,
+} from '../../domain/chatMessages';
 import {getThreadKey} from '../../domain/chatThreads';
 import {useServices} from '../../hooks/useServices';
 import {selectHistory, useChatStore} from '../../stores/chatStore';
@@ -19,9 +28,9 @@ const MessageList = ({thread}) => {
   const listRef = useRef(null);
   const threadKey = getThreadKey(thread);
   const ownUserId = useSessionStore(state => state.user?.id);
-  const {messages, isLoaded, loadError} = useChatStore(state =>
-    selectHistory(state, threadKey),
-  );
+  const history = useChatStore(state => selectHistory(state, threadKey));
+  const {messages, loadError} = history;
+  const isLoaded = isHistoryLoaded(history);
   const queuedMessages = useChatStore(
     useShallow(state =>
       state.queuedMessages.filter(
@@ -56,15 +65,24 @@ const MessageList = ({thread}) => {
     />
   );
 
+  // The scroll view shrinks for the keyboard, which keeps the composer on screen.
   if (rows.length === 0) {
-    return isLoaded ? (
-      <StateMessage icon="message-text-outline" title="No messages" />
-    ) : (
-      (errorState ?? <StateMessage isLoading title="Loading messages" />)
+    return (
+      <ScrollView contentContainerStyle={styles.state}>
+        {isLoaded ? (
+          <StateMessage
+            icon="message-text-outline"
+            title="No messages"
+            detail="Write the first one below."
+          />
+        ) : (
+          (errorState ?? <StateMessage isLoading title="Loading messages" />)
+        )}
+      </ScrollView>
     );
   }
 
-  const isComplete = isLoaded && !hasOlderMessages(messages);
+  const isComplete = isLoaded && !hasOlderMessages(history);
   return (
     <FlatList
       ref={listRef}
@@ -92,6 +110,7 @@ const MessageList = ({thread}) => {
 };
 
 const styles = StyleSheet.create({
+  state: {flexGrow: 1},
   spinner: {padding: spacing.lg},
 });
 

@@ -57,10 +57,10 @@ const ThreadRow = ({thread, onPress}) => {
           <View style={styles.preview}>
             {senderLabel && (
               <ControlLabel
-                variant="detail"
-                color={previewColor}
+                variant="detailStrong"
+                color={colors.blueText}
                 style={styles.sender}>
-                {senderLabel}:
+                {senderLabel}
               </ControlLabel>
             )}
             <ControlLabel variant="detail" color={previewColor}>
@@ -93,8 +93,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   time: {flexShrink: 0},
-  preview: {flex: 1, flexDirection: 'row', gap: spacing.xs},
-  sender: {maxWidth: '45%', flexShrink: 0, writingDirection: 'ltr'},
+  preview: {flex: 1, flexDirection: 'row', gap: spacing.sm},
+  sender: {maxWidth: '40%', flexShrink: 0},
 });
 
 export default ThreadRow;

@@ -1,6 +1,9 @@
 import {ServerEvent} from '@cuedial/protocol';
 import {v4 as createUuid} from 'uuid';
-import {findContiguousSequence} from '../../domain/chatMessages';
+import {
+  findContiguousSequence,
+  isHistoryLoaded,
+} from '../../domain/chatMessages';
 import {isAccessError} from '../../domain/chatThreads';
 import {useChatStore} from '../../stores/chatStore';
 import {createChatRequests} from '../api/chatRequests';
@@ -52,8 +55,11 @@ export const createAccountChat = ({account, platform, http, realtime}) => {
   });
 
   const addMessage = message => {
-    threadList.addMessage(message);
+    const isContiguous = threadList.addMessage(message);
     history.addMessage(message);
+    if (!isContiguous) {
+      syncThreads();
+    }
   };
 
   const queue = createMessageQueue({
@@ -67,11 +73,11 @@ export const createAccountChat = ({account, platform, http, realtime}) => {
 
   const markVisibleThreadRead = () => {
     if (visibleThread && isAppActive) {
-      const {messages, isLoaded} = history.getHistory(visibleThread);
-      if (isLoaded) {
+      const visibleHistory = history.getHistory(visibleThread);
+      if (isHistoryLoaded(visibleHistory)) {
         threadList.advanceReadMarker(
           visibleThread,
-          findContiguousSequence(messages),
+          findContiguousSequence(visibleHistory),
         );
       }
     }

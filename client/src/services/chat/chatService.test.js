@@ -250,6 +250,22 @@ describe('synchronisation', () => {
     ]);
   });
 
+  test('fetches a message of the open thread that was stored but never announced', async () => {
+    await setConnected(true);
+    chat.openThread(PROD);
+    await advanceTime();
+    storeMessage();
+    receiveMessage();
+    expect(serverReadSequence).toBe(0);
+
+    await advanceTime();
+    expect([listSequences(), getUnreadCount(), serverReadSequence]).toEqual([
+      [1, 2],
+      0,
+      2,
+    ]);
+  });
+
   test('restarts at the newest page after a long absence, and pages back', async () => {
     storeMessage();
     chat.openThread(PROD);

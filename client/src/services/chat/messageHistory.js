@@ -2,6 +2,7 @@ import {LIMITS} from '@cuedial/protocol';
 import {
   findContiguousSequence,
   hasOlderMessages,
+  isHistoryLoaded,
   mergeMessages,
 } from '../../domain/chatMessages';
 import {getThreadKey} from '../../domain/chatThreads';
@@ -27,15 +28,16 @@ export const createMessageHistory = ({
       },
     }));
 
-  /** `fetchPage` resolves to `{page, firstSequence?}`; messages before `firstSequence` are dropped. */
+  /** `fetchPage` resolves to `{page, firstSequence?}`; `firstSequence` moves the history's start. */
   const loadPage = async (thread, fetchPage) => {
     try {
-      const {page, firstSequence = 0} = await fetchPage();
+      const {page, firstSequence = getHistory(thread).firstSequence} =
+        await fetchPage(thread);
       updateHistory(thread, {
         messages: mergeMessages(getHistory(thread).messages, page).filter(
           message => message.sequence >= firstSequence,
         ),
-        isLoaded: true,
+        firstSequence,
         loadError: null,
       });
       onChange(page);
@@ -46,10 +48,10 @@ export const createMessageHistory = ({
   };
 
   const fetchNewMessages = async thread => {
-    const {messages, isLoaded} = getHistory(thread);
-    if (isLoaded) {
+    const history = getHistory(thread);
+    if (isHistoryLoaded(history)) {
       const page = await requests.fetchMessages(thread, {
-        after: findContiguousSequence(messages),
+        after: findContiguousSequence(history),
         limit: LIMITS.maxPageSize,
       });
       if (page.length < LIMITS.maxPageSize) {
@@ -58,28 +60,31 @@ export const createMessageHistory = ({
     }
     // After more than one missed page the history restarts at the newest, which bounds the catch-up.
     const page = await requests.fetchMessages(thread);
-    return {page, firstSequence: page[0]?.sequence};
+    return {page, firstSequence: page[0]?.sequence ?? 1};
+  };
+
+  const fetchOlderMessages = async thread => {
+    const before = getHistory(thread).firstSequence;
+    const page = await requests.fetchMessages(thread, {before});
+    // If the history restarted meanwhile, the page no longer adjoins it.
+    return getHistory(thread).firstSequence === before
+      ? {page, firstSequence: page[0]?.sequence ?? 1}
+      : {page: []};
   };
 
   return {
     getHistory,
 
-    loadNewMessages: thread => loadPage(thread, () => fetchNewMessages(thread)),
+    loadNewMessages: thread => loadPage(thread, fetchNewMessages),
 
     async loadOlderMessages(thread) {
       const threadKey = getThreadKey(thread);
-      const {messages, isLoaded} = getHistory(thread);
       if (
-        isLoaded &&
-        hasOlderMessages(messages) &&
+        hasOlderMessages(getHistory(thread)) &&
         !pagingThreadKeys.has(threadKey)
       ) {
         pagingThreadKeys.add(threadKey);
-        await loadPage(thread, async () => ({
-          page: await requests.fetchMessages(thread, {
-            before: messages[0].sequence,
-          }),
-        }));
+        await loadPage(thread, fetchOlderMessages);
         pagingThreadKeys.delete(threadKey);
       }
     },

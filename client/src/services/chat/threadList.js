@@ -74,13 +74,15 @@ export const createThreadList = ({store, requests, userId, onFailure}) => {
   return {
     refreshThreads,
 
+    /** Returns false if the list missed the thread of `message` or an earlier message. */
     addMessage(message) {
       const threadKey = getThreadKey(message);
       const knownThread = store.getState().threadsByKey[threadKey];
       updateThread(threadKey, thread => applyMessage(thread, message, userId));
-      if (!knownThread || message.sequence > getLastSequence(knownThread) + 1) {
-        refreshThreads();
-      }
+      return (
+        knownThread !== undefined &&
+        message.sequence <= getLastSequence(knownThread) + 1
+      );
     },
 
     advanceReadMarker(thread, sequence) {
