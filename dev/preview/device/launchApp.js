@@ -22,7 +22,7 @@ const storeAccount = async (platform, {serverUrl, ...credentials}) => {
 
 export const launchApp = async ({platform, indicators, account}) => {
   useSessionStore.subscribe(({user}) =>
-    indicators.setState({username: user?.username}),
+    indicators.setState({username: user?.username ?? null}),
   );
   if (account) {
     await storeAccount(platform, account).catch(error =>

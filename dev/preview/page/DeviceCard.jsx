@@ -9,11 +9,13 @@ import {SCREEN_SIZES} from './screenSizes';
 import SystemOverlay from './SystemOverlay';
 import {useDeviceFrame} from './useDeviceFrame';
 
-const DeviceCard = ({device, name, isRemovable}) => {
+const DeviceCard = ({device, name, hasOtherDevices}) => {
   const {launch, phone, launchApp, handleLoad} = useDeviceFrame(device);
   return (
     <section className="device" aria-label={name}>
-      <DeviceScreen size={SCREEN_SIZES[device.size]}>
+      <DeviceScreen
+        size={SCREEN_SIZES[device.size]}
+        hasOtherDevices={hasOtherDevices}>
         <iframe
           key={launch.key}
           src={launch.path}
@@ -46,7 +48,7 @@ const DeviceCard = ({device, name, isRemovable}) => {
             icon={mdiDeleteOutline}
             onClick={() => resetDevice(device.id)}
           />
-          {isRemovable && (
+          {hasOtherDevices && (
             <IconButton
               label="Remove this device"
               icon={mdiClose}

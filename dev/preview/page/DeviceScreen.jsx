@@ -1,22 +1,21 @@
-import {useSyncExternalStore} from 'react';
+import {useWindowDimensions} from 'react-native';
 
-/** Height of the page header, the margins and the bezel. */
+/** The page header, the margins and the bezel. */
 const RESERVED_HEIGHT_PX = 128;
+/** One device's controls, margins and bezel. */
+const RESERVED_WIDTH_PX = 330;
 const MIN_SCALE = 0.5;
 
-const subscribeToResize = listener => {
-  window.addEventListener('resize', listener);
-  return () => window.removeEventListener('resize', listener);
-};
-
-/** Lays out its children at `size` and scales them down to the window's height. */
-const DeviceScreen = ({size: {width, height}, children}) => {
-  const windowHeight = useSyncExternalStore(
-    subscribeToResize,
-    () => window.innerHeight,
+/** Lays out its children at `size`, scaled down so that two portrait devices fit in the window. */
+const DeviceScreen = ({size: {width, height}, hasOtherDevices, children}) => {
+  const windowSize = useWindowDimensions();
+  const columnCount = hasOtherDevices && width < height ? 2 : 1;
+  const fittedScale = Math.min(
+    1,
+    (windowSize.height - RESERVED_HEIGHT_PX) / height,
+    (windowSize.width / columnCount - RESERVED_WIDTH_PX) / width,
   );
-  const fittedScale = (windowHeight - RESERVED_HEIGHT_PX) / height;
-  const scale = Math.min(1, Math.max(MIN_SCALE, fittedScale));
+  const scale = Math.max(MIN_SCALE, fittedScale);
   return (
     <div className="bezel">
       <div style={{width: width * scale, height: height * scale}}>

@@ -55,7 +55,7 @@ const PreviewPage = () => {
             key={device.id}
             device={device}
             name={`Device ${index + 1}`}
-            isRemovable={devices.length > 1}
+            hasOtherDevices={devices.length > 1}
           />
         ))}
       </main>

@@ -47,7 +47,7 @@ main {
   display: flex;
   flex-wrap: wrap;
   justify-content: safe center;
-  gap: 24px 40px;
+  gap: 24px;
   padding: 20px;
 }
 

@@ -6,7 +6,7 @@ const TONE_FREQUENCIES_HZ = [440, 660, 550, 330, 880, 740];
 
 export const MAX_DEVICE_COUNT = TONE_FREQUENCIES_HZ.length;
 
-/** `pendingUsername` is the demo account that the device signs in to when it first loads. */
+/** `username` is the demo account that the device signs in to when the page loads. */
 const createDevice = (otherDevices, options) => ({
   id: crypto.randomUUID(),
   size: 'phone',
@@ -14,16 +14,16 @@ const createDevice = (otherDevices, options) => ({
     otherDevices.every(device => device.toneFrequencyHz !== frequencyHz),
   ),
   isSpeakerMuted: false,
-  pendingUsername: null,
+  username: null,
   ...options,
 });
 
 const createInitialState = () => {
   const director = createDevice([], {
-    pendingUsername: 'director',
+    username: 'director',
     isSpeakerMuted: true,
   });
-  const host = createDevice([director], {pendingUsername: 'host'});
+  const host = createDevice([director], {username: 'host'});
   return {devices: [director, host]};
 };
 
@@ -49,7 +49,7 @@ export const updateDevice = (deviceId, changes) =>
 
 /** A new id selects empty storage, as after a fresh install. */
 export const resetDevice = deviceId =>
-  updateDevice(deviceId, {id: crypto.randomUUID(), pendingUsername: null});
+  updateDevice(deviceId, {id: crypto.randomUUID(), username: null});
 
 export const removeDevice = deviceId =>
   setDevices(devices => devices.filter(device => device.id !== deviceId));
