@@ -10,7 +10,7 @@ import {useArmedKeysHint} from './useArmedKeysHint';
 const PairedButtonRow = ({device}) => {
   const {pttButton} = useServices();
   const {bluetoothState, isConnected, isPressed} = usePttButtonStore();
-  const hint = useArmedKeysHint('Hold it');
+  const hint = useArmedKeysHint();
   const detail = isConnected
     ? `${isPressed ? 'Pressed' : 'Connected'}\n${hint}`
     : (PROBLEM_BY_BLUETOOTH_STATE[bluetoothState] ??

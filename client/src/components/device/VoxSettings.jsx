@@ -27,7 +27,7 @@ const VoxSettings = () => {
   const isAccessDenied = useAudioStore(
     audio => audio.hasMicrophoneAccess === false,
   );
-  const hint = useArmedKeysHint('Speak');
+  const hint = useArmedKeysHint();
 
   return (
     <SettingsSection title="Voice-activated talk">
