@@ -5,6 +5,7 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import NoticeHost from '../src/components/frame/NoticeHost';
 import {ServicesContext} from '../src/hooks/useServices';
 import {Route} from '../src/navigation/routes';
 import PanelScreen from '../src/screens/PanelScreen';
@@ -75,7 +76,7 @@ export const renderPanelScreen = (
   populateStores(keys, {layout, role});
   const services = {
     talk: createMocks('releaseHolds', 'toggleControl', 'resumeVox'),
-    panel: createMocks('focusKey', 'refreshPanel'),
+    panel: createMocks('focusKey', 'setLayout', 'refreshPanel'),
     meters: createMocks('observeLevels'),
     calls: createMocks('registerKeyDisplay'),
     audioRoute: createMocks('selectRoute'),
@@ -90,6 +91,7 @@ export const renderPanelScreen = (
               <Stack.Screen name={Route.PANEL} component={PanelScreen} />
             </Stack.Navigator>
           </NavigationContainer>
+          <NoticeHost />
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>,

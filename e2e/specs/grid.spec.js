@@ -9,13 +9,13 @@ import {editPanelKeys} from '../support/panelEdits.js';
 const DIRECTOR_HZ = 440;
 const PRODUCER_HZ = 880;
 
-/** Every key of the director targets PROD, so the producer hears whichever one opens. */
+/** The director's keys target PROD by default, so the producer hears whichever one opens. */
 const describeShow = directorKeys => ({
   channels: [{name: 'PROD'}],
   users: [
     {
       username: 'director',
-      keys: directorKeys.map(key => ({...key, channels: ['PROD']})),
+      keys: directorKeys.map(key => ({channels: ['PROD'], ...key})),
     },
     {username: 'producer', keys: ['PROD']},
   ],
@@ -101,6 +101,24 @@ test('a swipe or a scroll that starts on a talk button never latches it', async 
   await expectSilence(producer, DIRECTOR_HZ);
   await director.tapControl('Talk K64');
   await expectTone(producer, DIRECTOR_HZ);
+});
+
+test('the grid scrolls to a direct key that is opened from Presence', async ({
+  createShow,
+  openDevice,
+}) => {
+  const {users} = await createShow(
+    describeShow([
+      ...Array.from({length: 20}, (_, index) => ({label: `K${index + 1}`})),
+      {label: 'PRODUCER', type: 'direct', channels: [], users: ['producer']},
+    ]),
+  );
+  const {page, tapControl} = await openDevice(users.director);
+
+  await tapControl('Presence');
+  await tapControl('producer, Offline');
+
+  await expect(page.getByTestId('key-PRODUCER')).toBeInViewport({ratio: 1});
 });
 
 test('a tile shows tally, level and recording, and keeps its volume through panel edits', async ({

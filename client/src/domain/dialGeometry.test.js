@@ -15,7 +15,7 @@ const listCorners = path =>
 describe.each([
   {diameter: 240, segmentCount: 4},
   {diameter: 366, segmentCount: 4},
-  {diameter: 680, segmentCount: 6},
+  {diameter: 640, segmentCount: 6},
 ])('a dial of $diameter points with $segmentCount keys', dial => {
   const segments = Object.values(DialHalf).flatMap(half =>
     Array.from({length: dial.segmentCount}, (_, index) => ({half, index})),

@@ -6,6 +6,7 @@ import {isProgramKey} from './panelRules';
 export const KeyTone = Object.freeze({
   IDLE: 'idle',
   INERT: 'inert',
+  MUTED: 'muted',
   ARMED: 'armed',
   LIVE: 'live',
   /** Live, but less prominent: a status line, or a member of an open group key. */
@@ -89,7 +90,7 @@ const describeIdleKey = status => {
     return status.targetNames;
   }
   if (kind === 'channel') {
-    return status.canTalk ? 'Partyline' : 'Partyline · no talk';
+    return status.canTalk ? 'Partyline' : 'Listen only';
   }
   return [
     kind === 'ifb' ? 'IFB' : 'Direct',
@@ -184,7 +185,7 @@ export const summarizeListenSegment = (status, volume) => {
   }
   if (!status.isListening) {
     return createSummary(
-      KeyTone.IDLE,
+      KeyTone.MUTED,
       status.isBlockedByFeedLimit ? 'Feed limit' : 'Off',
     );
   }

@@ -7,10 +7,10 @@ export const useTalkBlocker = () => {
   const isDenied = useAudioStore(state => state.hasMicrophoneAccess === false);
   const isInterrupted = useAudioStore(state => state.isInterrupted);
   if (isDenied) {
-    return 'No microphone';
+    return 'Mic blocked';
   }
   if (isInterrupted) {
     return 'Audio paused';
   }
-  return isOnline ? null : 'Not connected';
+  return isOnline ? null : 'Offline';
 };

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import {REPLY_KEY_ID} from '@cuedial/protocol';
 import {describe, expect, jest, test} from '@jest/globals';
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import {createKey, createProgramKey} from '../../testing/panelFixtures';
 import {renderPanelScreen} from '../../testing/renderPanelScreen';
 import LevelMeter from '../components/common/LevelMeter';
@@ -170,6 +171,17 @@ test('the dial turns to the page of a focused key, and the focus is cleared', ()
   expect(services.panel.focusKey).toHaveBeenCalledWith(null);
 });
 
+test('a focused key switches from the IFB view to a layout with keys', () => {
+  const services = renderPanelScreen(
+    [createDirectKey('PRODUCER', 'producer')],
+    {role: 'talent'},
+  );
+
+  act(() => usePanelStore.setState({focusedKeyId: 'PRODUCER'}));
+
+  expect(services.panel.setLayout).toHaveBeenCalledWith('grid');
+});
+
 test('the IFB view shows the talker, the ducking and the reply target', () => {
   renderPanelScreen([createProgramKey('PGM')], {role: 'talent'});
   expect(screen.getByText('No signal')).toBeOnTheScreen();
@@ -208,6 +220,18 @@ test('only the paused VOX chip resumes VOX', () => {
 
   act(() => useTalkStore.setState({isVoxSuspended: false}));
   expect(screen.getByLabelText('VOX on')).toBeOnTheScreen();
+});
+
+test('a tap on a notice that covers the VOX chip only dismisses the notice', () => {
+  const {talk} = renderPanelScreen([createKey('PROD')]);
+  act(() => updateSettings({vadEnabled: true}));
+  act(() => Toast.show({type: 'warning', text1: 'Microphone closed'}));
+  expect(screen.getByTestId('notice')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByLabelText('VOX paused'));
+
+  expect(talk.resumeVox).not.toHaveBeenCalled();
+  expect(screen.queryByTestId('notice')).toBeNull();
 });
 
 test('the header explains muted output, an interruption and blocked media', () => {

@@ -15,7 +15,6 @@ export const colors = Object.freeze({
   text: '#ffffff',
   secondaryText: '#b0b0b0',
   inertText: '#8a8a8a',
-  inverseText: '#000000',
 
   blue: '#3b82f6',
   blueSurface: '#1e2f4d',
@@ -43,7 +42,6 @@ export const spacing = Object.freeze({
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
 });
 
 export const radii = Object.freeze({sm: 8, md: 12, lg: 16, pill: 999});
@@ -75,6 +73,14 @@ export const typography = Object.freeze({
   captionStrong: createTextStyle(12, 16, '600'),
 });
 
+const MIN_FONT_SIZE = 11;
+
+/** Returns the size style of text that scales with its control. */
+export const createFontSize = size => {
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(size));
+  return {fontSize, lineHeight: Math.round(fontSize * 1.25)};
+};
+
 /** Largest system font scale for text inside a control whose size is fixed. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 
@@ -93,6 +99,12 @@ export const keyColors = Object.freeze({
     colors.button,
     colors.inertText,
     colors.inertText,
+  ),
+  muted: createKeyColors(
+    colors.surface,
+    colors.border,
+    colors.secondaryText,
+    colors.secondaryText,
   ),
   armed: createKeyColors(colors.blueSurface, colors.blue, colors.blueText),
   live: createKeyColors(colors.red, colors.redText, colors.text),

@@ -6,12 +6,12 @@ import {CENTRE_CONTROL_ID} from '../../domain/talkState';
 import {useTalkBlocker} from '../../hooks/useTalkBlocker';
 import {useSettingsStore} from '../../stores/settingsStore';
 import {useTalkStore} from '../../stores/talkStore';
-import {colors, radii} from '../../theme';
+import {colors, createFontSize, radii} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import Icon from '../common/Icon';
 import TalkControl from '../panel/TalkControl';
 
-const MIN_LARGE_DIAMETER = 200;
+const MIN_TWO_LINE_DIAMETER = 140;
 
 const CentreButton = ({panel, diameter, ringGesture}) => {
   const blocker = useTalkBlocker();
@@ -26,9 +26,8 @@ const CentreButton = ({panel, diameter, ringGesture}) => {
   const isHeld = useTalkStore(state => CENTRE_CONTROL_ID in state.holds);
   const isReady = blocker === null && armedLabels !== '';
   const isOpen = isReady && (isLatched || isHeld);
-  const detail = blocker ?? (armedLabels || 'Tap a talk key to arm it');
+  const detail = blocker ?? (armedLabels || 'Arm a key');
   const color = isReady ? colors.text : colors.secondaryText;
-  const fontSize = Math.round(diameter * 0.18);
 
   // On a phone a round view is hit-tested as its bounding square, whose corners overlap the ring.
   const shouldAcceptTouch = useCallback(
@@ -43,7 +42,9 @@ const CentreButton = ({panel, diameter, ringGesture}) => {
       valueText={detail}
       isOpen={isOpen}
       isDisabled={blocker !== null}
-      unavailableReason={isReady ? null : detail}
+      unavailableReason={
+        isReady ? null : (blocker ?? 'Tap a talk key to arm it first')
+      }
       shouldAcceptTouch={shouldAcceptTouch}
       simultaneousWith={ringGesture}
       style={[
@@ -61,14 +62,13 @@ const CentreButton = ({panel, diameter, ringGesture}) => {
         variant="display"
         color={color}
         allowFontScaling={false}
-        style={{fontSize, lineHeight: Math.round(fontSize * 1.25)}}>
+        style={createFontSize(diameter * 0.18)}>
         {isOpen ? 'LIVE' : 'TALK'}
       </ControlLabel>
       <ControlLabel
-        variant={diameter < MIN_LARGE_DIAMETER ? 'caption' : 'body'}
         color={isOpen ? colors.text : colors.secondaryText}
-        numberOfLines={2}
-        style={styles.detail}>
+        numberOfLines={diameter < MIN_TWO_LINE_DIAMETER ? 1 : 2}
+        style={[styles.detail, createFontSize(diameter * 0.078)]}>
         {detail}
       </ControlLabel>
     </TalkControl>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   },
   ready: {borderColor: colors.blue},
   open: {borderColor: colors.redText, backgroundColor: colors.red},
-  detail: {maxWidth: '78%', textAlign: 'center'},
+  detail: {minWidth: 72, maxWidth: '68%', textAlign: 'center'},
 });
 
 export default memo(CentreButton);

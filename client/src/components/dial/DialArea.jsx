@@ -4,7 +4,7 @@ import {colors, spacing} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import Dial from './Dial';
 
-const MAX_DIAMETER = 680;
+const MAX_DIAMETER = 640;
 const MIN_CAPTIONS_HEIGHT = 60;
 
 /** Centres the largest dial that fits, with captions if there is spare height. */

@@ -16,7 +16,7 @@ const TABLET_PAGE_SIZE = 6;
 
 const DialLayout = ({panel, keys, toolbar}) => {
   const {talk} = useServices();
-  const {isLandscape, isTablet} = useFormFactor();
+  const {isLandscape, isTablet, isCompact} = useFormFactor();
   const [requestedPageIndex, setRequestedPageIndex] = useState(0);
   const [selectedKeyId, setSelectedKeyId] = useState(null);
 
@@ -62,7 +62,7 @@ const DialLayout = ({panel, keys, toolbar}) => {
         <PageSelector
           pages={pages}
           pageIndex={pageIndex}
-          isWrapped={isLandscape}
+          isVertical={isLandscape && !isCompact}
           onSelect={selectPage}
         />
         <ReplyBar>
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   layout: {flex: 1, gap: spacing.xs},
   row: {flexDirection: 'row', gap: spacing.sm},
   controls: {gap: spacing.sm},
-  sideColumn: {width: '48%', maxWidth: 380},
+  sideColumn: {width: '48%', maxWidth: 380, justifyContent: 'space-between'},
 });
 
 export default DialLayout;

@@ -6,13 +6,20 @@ import {useCallStore} from '../../stores/callStore';
 import {usePanelStore} from '../../stores/panelStore';
 import {useSettingsStore} from '../../stores/settingsStore';
 import {useTalkStore} from '../../stores/talkStore';
-import {colors, radii, sizes} from '../../theme';
+import {colors, radii, sizes, spacing} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import Icon from '../common/Icon';
 import TapTarget from '../common/TapTarget';
 
 /** Selects a dial page, and shows whether any of its `keys` is armed, open, in tally or called. */
-const PageButton = ({keys, firstKeyNumber, isSelected, style, onPress}) => {
+const PageButton = ({
+  keys,
+  firstKeyNumber,
+  isSelected,
+  hasKeyLabels,
+  style,
+  onPress,
+}) => {
   const isArmed = useSettingsStore(settings =>
     keys.some(key => getKeySettings(settings, key.id).armed),
   );
@@ -45,6 +52,7 @@ const PageButton = ({keys, firstKeyNumber, isSelected, style, onPress}) => {
       accessibilityState={{selected: isSelected}}
       style={[
         styles.button,
+        hasKeyLabels && styles.wide,
         isOpen && styles.open,
         isSelected && styles.selected,
         isFlashLit && styles.calling,
@@ -53,9 +61,18 @@ const PageButton = ({keys, firstKeyNumber, isSelected, style, onPress}) => {
       onPress={onPress}>
       <ControlLabel
         variant={isSelected ? 'detailStrong' : 'detail'}
-        color={isSelected ? colors.text : colors.secondaryText}>
+        color={isSelected ? colors.text : colors.secondaryText}
+        style={styles.range}>
         {range}
       </ControlLabel>
+      {hasKeyLabels && (
+        <ControlLabel
+          variant="caption"
+          color={colors.secondaryText}
+          style={styles.keyLabels}>
+          {keys.map(key => key.label).join(', ')}
+        </ControlLabel>
+      )}
       <View style={styles.indicators}>
         {indicators.map(({icon, color}) => (
           <Icon key={icon} name={icon} size={13} color={color} />
@@ -75,6 +92,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
+  wide: {flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm},
+  range: {minWidth: sizes.touchTarget, textAlign: 'center'},
+  keyLabels: {flex: 1},
   open: {backgroundColor: colors.redSurface},
   selected: {borderWidth: 2, borderColor: colors.blue},
   calling: {borderColor: colors.amber, backgroundColor: colors.amberSurface},

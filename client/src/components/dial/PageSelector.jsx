@@ -8,31 +8,31 @@ const BUTTON_WIDTH = 60;
 const BUTTON_GAP = spacing.sm;
 
 /**
- * The dial's page buttons, in one scrolling row or, when `isWrapped`, in several. The row keeps
- * its height with a single page, so that an added key does not move the dial.
+ * The dial's page buttons, as a scrolling row or, when `isVertical`, a list with the key labels.
+ * The row keeps its height with a single page, so that an added key does not move the dial.
  */
-const PageSelector = ({pages, pageIndex, isWrapped, onSelect}) => {
+const PageSelector = ({pages, pageIndex, isVertical, onSelect}) => {
   const scrollViewRef = useRef(null);
   const isRevealingKey = usePanelStore(state => state.focusedKeyId !== null);
 
   useEffect(() => {
-    if (isRevealingKey && !isWrapped) {
-      scrollViewRef.current.scrollTo({
-        x: Math.max(0, pageIndex - 1) * (BUTTON_WIDTH + BUTTON_GAP),
-      });
+    if (isRevealingKey) {
+      const firstIndex = Math.max(0, pageIndex - 1);
+      scrollViewRef.current.scrollTo(
+        isVertical
+          ? {y: firstIndex * (sizes.touchTarget + BUTTON_GAP)}
+          : {x: firstIndex * (BUTTON_WIDTH + BUTTON_GAP)},
+      );
     }
-  }, [isRevealingKey, isWrapped, pageIndex]);
+  }, [isRevealingKey, isVertical, pageIndex]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      horizontal={!isWrapped}
+      horizontal={!isVertical}
       showsHorizontalScrollIndicator={false}
-      style={isWrapped ? styles.wrapped : styles.row}
-      contentContainerStyle={[
-        styles.buttons,
-        isWrapped && styles.wrappedButtons,
-      ]}>
+      style={isVertical ? styles.list : styles.row}
+      contentContainerStyle={[styles.buttons, !isVertical && styles.centred]}>
       {pages.length > 1 &&
         pages.map((keys, index) => (
           <PageButton
@@ -40,7 +40,8 @@ const PageSelector = ({pages, pageIndex, isWrapped, onSelect}) => {
             keys={keys}
             firstKeyNumber={index * pages[0].length + 1}
             isSelected={index === pageIndex}
-            style={styles.button}
+            hasKeyLabels={isVertical}
+            style={!isVertical && styles.rowButton}
             onPress={() => onSelect(index)}
           />
         ))}
@@ -50,15 +51,10 @@ const PageSelector = ({pages, pageIndex, isWrapped, onSelect}) => {
 
 const styles = StyleSheet.create({
   row: {flexGrow: 0, height: sizes.touchTarget},
-  wrapped: {flex: 1},
-  buttons: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: BUTTON_GAP,
-  },
-  wrappedButtons: {flexWrap: 'wrap', alignContent: 'center'},
-  button: {width: BUTTON_WIDTH},
+  list: {flex: 1},
+  buttons: {gap: BUTTON_GAP},
+  centred: {flexGrow: 1, justifyContent: 'center'},
+  rowButton: {width: BUTTON_WIDTH},
 });
 
 export default PageSelector;

@@ -1,27 +1,28 @@
 import {StyleSheet, View} from 'react-native';
-import {keyColors, opacities} from '../../theme';
+import {createFontSize, keyColors, opacities} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import Icon from '../common/Icon';
 import {getActivationProps} from '../common/activationProps';
 import SegmentShape from './SegmentShape';
 
-const MIN_FONT_SIZE = 11;
 const MIN_TWO_LINE_WIDTH = 72;
 /** The width of an average capital of Inter Bold, relative to the font size. */
 const CHARACTER_WIDTH_RATIO = 0.72;
 
-const createFontStyle = size => {
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(size));
-  return {fontSize, lineHeight: Math.round(fontSize * 1.2)};
-};
+// Sizes relative to the width of the text block.
+const ICON_SIZE_RATIO = 0.25;
+const LABEL_SIZE_RATIO = 0.175;
+const STATUS_SIZE_RATIO = 0.135;
 
 /** Scales the label with the dial, and shrinks it until its longest word fits `width`. */
-const getLabelFontSize = (words, width) =>
-  Math.min(
-    width * 0.18,
-    width /
-      (CHARACTER_WIDTH_RATIO * Math.max(...words.map(word => word.length))),
+const getLabelFontSize = (words, width) => {
+  const characterCount = Math.max(...words.map(word => word.length));
+  const fittingRatio = 1 / (CHARACTER_WIDTH_RATIO * characterCount);
+  return (
+    width *
+    Math.max(STATUS_SIZE_RATIO, Math.min(LABEL_SIZE_RATIO, fittingRatio))
   );
+};
 
 /**
  * One half of a dial key. The dial's gesture handles its touches; the text block is the element
@@ -63,7 +64,7 @@ const Segment = ({
         <View style={styles.icons}>
           <Icon
             name={icon}
-            size={Math.round(width * 0.25)}
+            size={Math.round(width * ICON_SIZE_RATIO)}
             color={toneColors.label}
           />
           {marker}
@@ -74,15 +75,12 @@ const Segment = ({
           numberOfLines={
             words.length > 1 && width >= MIN_TWO_LINE_WIDTH ? 2 : 1
           }
-          style={[
-            styles.line,
-            createFontStyle(getLabelFontSize(words, width)),
-          ]}>
+          style={[styles.line, createFontSize(getLabelFontSize(words, width))]}>
           {panelKey.label}
         </ControlLabel>
         <ControlLabel
           color={toneColors.status}
-          style={[styles.line, createFontStyle(width * 0.135)]}>
+          style={[styles.line, createFontSize(width * STATUS_SIZE_RATIO)]}>
           {/* A no-break space keeps the line's height, so the label does not shift. */}
           {summary.text || '\u00a0'}
         </ControlLabel>

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {sizes, spacing} from '../../theme';
 import NoticeCard from './NoticeCard';
+import {NOTICE_VISIBILITY_HANDLERS} from './noticeVisibility';
 
 const renderNotice = ({type, isVisible, text1, text2}) =>
   isVisible && <NoticeCard tone={type} title={text1} detail={text2} />;
@@ -21,7 +22,12 @@ const NoticeHost = () => {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.layer, {top: insets.top + sizes.headerHeight}]}>
-      <Toast config={TOAST_CONFIG} topOffset={spacing.xs} swipeable={false} />
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={spacing.xs}
+        swipeable={false}
+        {...NOTICE_VISIBILITY_HANDLERS}
+      />
     </View>
   );
 };

@@ -1,5 +1,6 @@
 import {useCallback, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useFormFactor} from '../../hooks/useFormFactor';
 import {useKeyReveal} from '../../hooks/useKeyReveal';
 import {useServices} from '../../hooks/useServices';
 import {useViewSize} from '../../hooks/useViewSize';
@@ -8,29 +9,30 @@ import {spacing} from '../../theme';
 import KeyTile from './KeyTile';
 
 const MIN_COLUMN_COUNT = 2;
-const MIN_CELL_WIDTH = 172;
-const CELL_HEIGHT = 180;
+const PHONE_CELL = {minWidth: 172, height: 180};
+const TABLET_CELL = {minWidth: 208, height: 200};
 /** A touch this soon after a scroll event is meant to stop the scrolling, not to talk. */
 const SCROLL_SETTLE_MS = 100;
 
 /** Every tile stays mounted: a virtualized list would unmount a held key. */
 const KeyGrid = ({panel, keys}) => {
   const {talk} = useServices();
+  const cell = useFormFactor().isTablet ? TABLET_CELL : PHONE_CELL;
   const scrollViewRef = useRef(null);
   const scrolledAtMsRef = useRef(-Infinity);
   const [size, handleLayout] = useViewSize();
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
-    Math.floor((size?.width ?? 0) / MIN_CELL_WIDTH),
+    Math.floor((size?.width ?? 0) / cell.minWidth),
   );
 
   const revealKey = useCallback(
     keyIndex =>
       scrollViewRef.current.scrollTo({
-        y: Math.floor(keyIndex / columnCount) * CELL_HEIGHT,
+        y: Math.floor(keyIndex / columnCount) * cell.height,
         animated: false,
       }),
-    [columnCount],
+    [cell, columnCount],
   );
   useKeyReveal(size ? keys : [], revealKey);
 
@@ -63,7 +65,10 @@ const KeyGrid = ({panel, keys}) => {
               key={key.id}
               style={[
                 styles.cell,
-                {width: Math.floor(size.width / columnCount)},
+                {
+                  width: Math.floor(size.width / columnCount),
+                  height: cell.height,
+                },
               ]}>
               <KeyTile
                 panelKey={key}
@@ -80,7 +85,7 @@ const KeyGrid = ({panel, keys}) => {
 const styles = StyleSheet.create({
   scrollView: {flex: 1, margin: -spacing.xs},
   cells: {flexDirection: 'row', flexWrap: 'wrap'},
-  cell: {height: CELL_HEIGHT, padding: spacing.xs},
+  cell: {padding: spacing.xs},
 });
 
 export default KeyGrid;

@@ -1,12 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 import {summarizeTile} from '../../domain/keyStatus';
+import {useFormFactor} from '../../hooks/useFormFactor';
 import {useServices} from '../../hooks/useServices';
-import {colors, keyColors, spacing} from '../../theme';
+import {colors, keyColors, spacing, typography} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import Icon from '../common/Icon';
 import TapTarget from '../common/TapTarget';
 import {KEY_ICONS} from '../panel/keyIcons';
 import RecordDot from '../panel/RecordDot';
+
+// Labels with more characters use a smaller font.
+const MAX_LABEL_LENGTH = 10;
+const MAX_COMPACT_LABEL_LENGTH = 7;
 
 const CALL_ACTIONS = [{name: 'longpress', label: 'Send a call'}];
 
@@ -14,6 +19,10 @@ const CALL_ACTIONS = [{name: 'longpress', label: 'Send a call'}];
 const TileHeading = ({panelKey, status}) => {
   const {calls, notices} = useServices();
   const {tone, text} = summarizeTile(status);
+  const {isCompact} = useFormFactor();
+  const isLabelLong =
+    panelKey.label.length >
+    (isCompact ? MAX_COMPACT_LABEL_LENGTH : MAX_LABEL_LENGTH);
   const sendCall = () => calls.sendCall(panelKey.id);
 
   const content = (
@@ -28,7 +37,9 @@ const TileHeading = ({panelKey, status}) => {
             color={colors.secondaryText}
           />
         )}
-        <ControlLabel variant="heading">{panelKey.label}</ControlLabel>
+        <ControlLabel variant="heading" style={isLabelLong && styles.longLabel}>
+          {panelKey.label}
+        </ControlLabel>
         {status.isRecording && <RecordDot />}
       </View>
       <ControlLabel variant="caption" color={keyColors[tone].status}>
@@ -68,7 +79,8 @@ const TileHeading = ({panelKey, status}) => {
 const styles = StyleSheet.create({
   heading: {height: 56, gap: 2, paddingTop: spacing.md},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  besideArmButton: {paddingRight: spacing.xl},
+  besideArmButton: {paddingRight: 26},
+  longLabel: {fontSize: typography.detail.fontSize},
 });
 
 export default TileHeading;

@@ -3,6 +3,7 @@ import {useShallow} from 'zustand/react/shallow';
 import {getListeningKeys} from '../../domain/keySettings';
 import {formatPercent} from '../../domain/keyStatus';
 import {isProgramKey} from '../../domain/panelRules';
+import {useFormFactor} from '../../hooks/useFormFactor';
 import {useServices} from '../../hooks/useServices';
 import {useSettingsStore} from '../../stores/settingsStore';
 import {colors, radii, sizes, spacing} from '../../theme';
@@ -18,6 +19,7 @@ const METER_SEGMENT_COUNT = 26;
 
 const ProgramCard = ({panel}) => {
   const {panel: panelService} = useServices();
+  const {isCompact} = useFormFactor();
   const programLevel = useSettingsStore(settings => settings.programLevel);
   const heardKeyIds = useSettingsStore(
     useShallow(settings =>
@@ -31,7 +33,9 @@ const ProgramCard = ({panel}) => {
   return (
     <View testID="ifb-program" style={styles.card}>
       <View style={styles.heading}>
-        <Icon name={KEY_ICONS.program} color={colors.secondaryText} />
+        {!isCompact && (
+          <Icon name={KEY_ICONS.program} color={colors.secondaryText} />
+        )}
         <ControlLabel variant="title" style={styles.title}>
           Program
         </ControlLabel>
@@ -64,7 +68,7 @@ const ProgramCard = ({panel}) => {
 
 const styles = StyleSheet.create({
   card: {
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,

@@ -22,11 +22,13 @@ const MicrophoneAccessCard = () => {
           <ControlLabel variant="detailStrong">
             Microphone access needed
           </ControlLabel>
-          <ControlLabel variant="caption" color={colors.amber}>
+          <ControlLabel
+            variant="caption"
+            color={colors.amber}
+            style={styles.link}>
             Open system settings
           </ControlLabel>
         </View>
-        <Icon name="chevron-right" color={colors.amber} />
       </TapTarget>
     )
   );
@@ -38,11 +40,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.amberSurface,
   },
   text: {flex: 1},
+  link: {textDecorationLine: 'underline'},
 });
 
 export default MicrophoneAccessCard;

@@ -8,6 +8,7 @@ import ReplyKey from './ReplyKey';
 import RouteChip from './RouteChip';
 import VoxChip from './VoxChip';
 
+const MIN_COMPACT_CHIPS_WIDTH = 144;
 const MIN_FULL_CHIPS_WIDTH = 228;
 
 const PanelToolbar = ({panel, hasReplyKey}) => {
@@ -16,7 +17,7 @@ const PanelToolbar = ({panel, hasReplyKey}) => {
 
   return (
     <View style={styles.toolbar}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrapping]}>
         <View style={[styles.row, styles.chips]} onLayout={handleChipsLayout}>
           <RouteChip isCompact={isCompact} />
           <VoxChip isCompact={isCompact} />
@@ -32,7 +33,8 @@ const PanelToolbar = ({panel, hasReplyKey}) => {
 const styles = StyleSheet.create({
   toolbar: {gap: spacing.sm},
   row: {flexDirection: 'row', gap: 6},
-  chips: {flex: 1},
+  wrapping: {flexWrap: 'wrap'},
+  chips: {flexGrow: 1, flexBasis: MIN_COMPACT_CHIPS_WIDTH},
 });
 
 export default PanelToolbar;

@@ -1,17 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
+import {useFormFactor} from '../../hooks/useFormFactor';
 import {useServices} from '../../hooks/useServices';
 import {openTab} from '../../navigation/openTab';
 import {Route} from '../../navigation/routes';
 import {useSettingsStore} from '../../stores/settingsStore';
 import {useTalkStore} from '../../stores/talkStore';
 import {colors} from '../../theme';
+import {dismissNotice} from '../frame/noticeVisibility';
 import Chip from './Chip';
 
 const VoxChip = ({isCompact}) => {
   const navigation = useNavigation();
   const {talk} = useServices();
+  const {isTablet} = useFormFactor();
   const isEnabled = useSettingsStore(settings => settings.vadEnabled);
   const isSuspended = useTalkStore(state => state.isVoxSuspended);
+
+  // On a phone a notice covers this chip and lets touches through. A tap that is meant for the
+  // notice must not open the microphone.
+  const resumeUnlessCovered = () => {
+    if (isTablet || !dismissNotice()) {
+      talk.resumeVox();
+    }
+  };
 
   if (isEnabled && isSuspended) {
     return (
@@ -22,7 +33,7 @@ const VoxChip = ({isCompact}) => {
         backgroundColor={colors.amberSurface}
         accessibilityLabel="VOX paused"
         accessibilityHint="Resumes voice-activated talk"
-        onPress={() => talk.resumeVox()}
+        onPress={resumeUnlessCovered}
       />
     );
   }
