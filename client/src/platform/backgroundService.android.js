@@ -9,6 +9,8 @@ import {requestNotificationAccess} from './permissions';
 
 const CHANNEL_ID = 'intercom-status';
 const NOTIFICATION_ID = 'intercom-status';
+/** Android discards updates beyond five a second, which could leave a wrong LIVE state showing. */
+const MIN_UPDATE_INTERVAL_MS = 250;
 
 const {
   FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK: PLAYBACK_TYPE,
@@ -72,6 +74,7 @@ export function createBackgroundService() {
         },
       });
       shownStatus = status;
+      await new Promise(resolve => setTimeout(resolve, MIN_UPDATE_INTERVAL_MS));
     },
 
     async stop() {

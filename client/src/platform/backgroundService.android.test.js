@@ -31,6 +31,9 @@ const getNotification = () =>
   nativeModule.displayNotification.mock.lastCall?.[0];
 let service;
 
+const showStatus = status =>
+  Promise.all([service.showStatus(status), jest.runAllTimersAsync()]);
+
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
@@ -39,14 +42,14 @@ beforeEach(() => {
 });
 
 test('requests the microphone service type only with microphone access', async () => {
-  await service.showStatus({...STATUS, hasMicrophoneAccess: false});
+  await showStatus({...STATUS, hasMicrophoneAccess: false});
   const {id, android} = getNotification();
   expect(android).toMatchObject({
     asForegroundService: true,
     foregroundServiceTypes: [MEDIA_PLAYBACK_TYPE],
   });
 
-  await service.showStatus(STATUS);
+  await showStatus(STATUS);
   expect(getNotification()).toMatchObject({
     id,
     android: {foregroundServiceTypes: [MEDIA_PLAYBACK_TYPE, MICROPHONE_TYPE]},
@@ -60,16 +63,22 @@ test('starts only while the app is visible, and then updates from the background
   expect(getNotification()).toBeUndefined();
 
   Object.fromEntries(AppState.addEventListener.mock.calls).change('active');
-  await shown;
-  await service.showStatus({...STATUS, title: 'LIVE', isLive: true});
+  await Promise.all([shown, jest.runAllTimersAsync()]);
+  await showStatus({...STATUS, title: 'LIVE', isLive: true});
   expect(getNotification()).toMatchObject({
     title: 'LIVE',
     android: {colorized: true},
   });
 });
 
+test("consecutive updates stay below Android's limit of five a second", async () => {
+  const startMs = Date.now();
+  await showStatus(STATUS);
+  expect(Date.now() - startMs).toBeGreaterThan(200);
+});
+
 test('a key label stays text in the HTML body', async () => {
-  await service.showStatus({...STATUS, text: '<b>A&B'});
+  await showStatus({...STATUS, text: '<b>A&B'});
   expect(getNotification().body).toBe('&lt;b>A&amp;B');
 });
 
