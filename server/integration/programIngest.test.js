@@ -5,17 +5,17 @@ import {after, before, describe, test} from 'node:test';
 import {ErrorCode, ServerEvent} from '@cuedial/protocol';
 import {PublisherState} from '../src/publisher/publishFeed.js';
 import {connectIntercomClient} from '../testing/intercomClient.js';
+import {TONES_HZ, expectTones} from '../testing/liveShow.js';
 import {spawnScript} from '../testing/nodeProcess.js';
 import {startToneSource} from '../testing/opusTone.js';
 import {createClientSdp} from '../testing/sdpSamples.js';
 import {createShow} from '../testing/show.js';
 import {findFreeUdpPort} from '../testing/testEnvironment.js';
 import {startTestServer} from '../testing/testServer.js';
-import {waitForSilence, waitForTone} from '../testing/toneAssertions.js';
 import {startToneFeed, waitForFeedSignal} from '../testing/toneFeed.js';
 import {waitUntil} from '../testing/waitUntil.js';
 
-const TONE_HZ = 500;
+const [TONE_HZ, OTHER_TONE_HZ] = TONES_HZ;
 
 let server;
 before(async () => {
@@ -48,7 +48,7 @@ async function startProgram(context) {
     onStateChange: state => states.push(state),
   });
   context.after(feed.close);
-  await waitForTone(listener, TONE_HZ);
+  await expectTones(listener, [TONE_HZ]);
   return {listener, channelId, feed, states};
 }
 
@@ -130,7 +130,7 @@ test('each bad request gets a clear error and leaves the running feed alone', as
     assert.deepEqual([response.status, error.code], [status, code]);
     assert.match(error.message, message);
   }
-  await waitForTone(listener, TONE_HZ);
+  await expectTones(listener, [TONE_HZ]);
   assert.deepEqual(states, [PublisherState.CONNECTED]);
 });
 
@@ -178,7 +178,7 @@ describe('revocation', {concurrency: true}, () => {
       const {listener, channelId, states} = await startProgram(context);
       await revokeAccess(channelId);
       assert.equal(server.services.feeds.hasSignal(channelId), false);
-      await waitForSilence(listener, TONE_HZ);
+      await expectTones(listener, []);
       await waitUntil(() => states.at(-1) === PublisherState.REFUSED);
     });
   }
@@ -190,7 +190,7 @@ test('a publisher reconnects by itself after the relay was killed', async contex
   await listener.waitForEvent(ServerEvent.MEDIA_CLOSED);
   await waitUntil(server.services.relay.isHealthy);
   await listener.connectMedia();
-  await waitForTone(listener, TONE_HZ);
+  await expectTones(listener, [TONE_HZ]);
   assert.ok(states.includes(PublisherState.RECONNECTING));
 });
 
@@ -222,11 +222,11 @@ test('feed:publish survives an encoder restart, and replaces its own killed inst
     return script;
   }
 
-  restartEncoder(700);
+  restartEncoder(OTHER_TONE_HZ);
   const firstPublisher = startPublisher();
-  await waitForTone(listener, 700);
+  await expectTones(listener, [OTHER_TONE_HZ]);
   restartEncoder(TONE_HZ);
-  await waitForTone(listener, TONE_HZ);
+  await expectTones(listener, [TONE_HZ]);
 
   const secondPublisher = startPublisher();
   assert.match(
@@ -240,7 +240,7 @@ test('feed:publish survives an encoder restart, and replaces its own killed inst
   await waitUntil(() =>
     thirdPublisher.output.stdout.includes('Connected to the server'),
   );
-  await waitForTone(listener, TONE_HZ);
+  await expectTones(listener, [TONE_HZ]);
 
   thirdPublisher.child.kill('SIGINT');
   const {exitCode, stdout} = await thirdPublisher.exited;
