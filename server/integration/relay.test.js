@@ -21,10 +21,13 @@ import {waitUntil} from '../testing/waitUntil.js';
 
 const [TONE_HZ, FLOOD_HZ] = TONES_HZ;
 
+const expectMediaTones = (media, tonesHz) =>
+  expectTones({media, measureToneDb: media.measureToneDb}, tonesHz);
+
 async function assertNewPairHasAudio({connectPair}) {
   const {talker, listener} = await connectPair();
   talker.startTone(TONE_HZ);
-  await expectTones(listener, [TONE_HZ]);
+  await expectMediaTones(listener, [TONE_HZ]);
 }
 
 test('forwards a source to its slot only while it is open', async context => {
@@ -42,12 +45,12 @@ test('forwards a source to its slot only while it is open', async context => {
   assert.equal(await listener.measureToneDb(TONE_HZ), -120);
 
   await relay.applyRouting({sources: [{sourceId: 'talker', isOpen: true}]});
-  await expectTones(listener, [TONE_HZ]);
+  await expectMediaTones(listener, [TONE_HZ]);
   assert.deepEqual([...slotIndexes], [SLOT_COUNT - 1]);
   assert.equal(await talker.measureToneDb(TONE_HZ), -120);
 
   await relay.applyRouting({sources: [{sourceId: 'talker', isOpen: false}]});
-  await expectTones(listener, []);
+  await expectMediaTones(listener, []);
 });
 
 test('reports a peer that stops sending, and releases closed peers', async context => {
@@ -187,7 +190,7 @@ test('a client that floods packets is disconnected, and others are still heard',
     forwardedCount <= allowedCount,
     `${forwardedCount} packets of the flood were forwarded`,
   );
-  await expectTones(listener, [TONE_HZ]);
+  await expectMediaTones(listener, [TONE_HZ]);
 });
 
 test('malformed RTP and SDP disturb neither the relay nor the next talker in the slot', async context => {
@@ -238,6 +241,6 @@ test('malformed RTP and SDP disturb neither the relay nor the next talker in the
   // The meter also decodes the frames before a measurement, which must be Opus.
   const packetCount = listener.getReceivedPacketCount();
   await waitUntil(() => listener.getReceivedPacketCount() > packetCount + 20);
-  await expectTones(listener, [TONE_HZ]);
+  await expectMediaTones(listener, [TONE_HZ]);
   assert.deepEqual(events.exited, []);
 });
