@@ -1,7 +1,9 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {DEFAULT_DUCK_DB, DUCK_RELEASE_MS} from '@cuedial/protocol';
-import {describeDirectKey} from '@cuedial/server/testing/liveShow.js';
-import {startTcpProxy} from '@cuedial/server/testing/tcpProxy.js';
+import {
+  describeDirectKey,
+  startServerProxy,
+} from '@cuedial/server/testing/liveShow.js';
 import {connectIntercomClient} from '@cuedial/server/testing/intercomClient.js';
 import {waitUntil} from '@cuedial/server/testing/waitUntil.js';
 import {
@@ -142,13 +144,8 @@ ifbTest(
 ifbTest(
   "program is restored when the talker's connection dies or their account is disabled",
   async ({server, users, anchor, connectPeer}) => {
-    const proxy = await startTcpProxy({
-      targetPort: Number(new URL(server.url).port),
-    });
-    const director = await connectIntercomClient(
-      {url: `http://127.0.0.1:${proxy.port}`},
-      users.director,
-    );
+    const proxy = await startServerProxy(server);
+    const director = await connectIntercomClient(proxy, users.director);
     try {
       await director.startTalk('anchor');
       await expectLevel(anchor, PROGRAM_HZ, DUCKED_DB);

@@ -1,12 +1,23 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {ClientEvent, ErrorCode, LIMITS} from '@cuedial/protocol';
+import {
+  ClientEvent,
+  CONSOLE_NAMESPACE,
+  ErrorCode,
+  LIMITS,
+} from '@cuedial/protocol';
 import fc from 'fast-check';
 import {
   EVENT_RATES,
   TRANSPORT_RATE,
 } from '../src/controllers/socket/rateLimits.js';
-import {expectTones, startLiveShow, TONES_HZ} from '../testing/liveShow.js';
+import {
+  expectTones,
+  startLiveShow,
+  startServerProxy,
+  TONES_HZ,
+} from '../testing/liveShow.js';
+import {connectSocket} from '../testing/socketClient.js';
 import {spawnTestServer} from '../testing/testServer.js';
 import {waitUntil} from '../testing/waitUntil.js';
 
@@ -158,4 +169,16 @@ test('malformed events are acknowledged, cause no internal error and open nothin
     JSON.stringify(listener.listPayloads('talk:state')),
     RegExp(sender.userId),
   );
+});
+
+test('a client that is out of reach does not prevent a graceful shutdown', async context => {
+  const ownServer = await spawnTestServer();
+  const proxy = await startServerProxy(ownServer);
+  const client = await connectSocket(
+    proxy.url + CONSOLE_NAMESPACE,
+    ownServer.adminApi.token,
+  );
+  [client, proxy, ownServer].forEach(({close}) => context.after(() => close()));
+  proxy.setMode('drop');
+  assert.equal((await ownServer.kill()).exitCode, 0);
 });

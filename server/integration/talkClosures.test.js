@@ -4,10 +4,10 @@ import {
   editPanel,
   expectTones,
   startLiveShow,
+  startServerProxy,
   TONES_HZ,
 } from '../testing/liveShow.js';
 import {connectIntercomClient} from '../testing/intercomClient.js';
-import {startTcpProxy} from '../testing/tcpProxy.js';
 import {startTestServer} from '../testing/testServer.js';
 import {waitUntil} from '../testing/waitUntil.js';
 
@@ -161,15 +161,11 @@ test('a listener who is removed from a channel stops hearing talk in progress', 
 
 test('a silent loss of the socket closes talk while its audio still arrives', async context => {
   const {listener, show} = await startShow(context);
-  const proxy = await startTcpProxy({
-    targetPort: Number(new URL(server.url).port),
-  });
+  const proxy = await startServerProxy(server);
   context.after(proxy.close);
-  const talker = await connectIntercomClient(
-    {url: `http://127.0.0.1:${proxy.port}`},
-    show.users.talker,
-    {frequencyHz: TALKER_HZ},
-  );
+  const talker = await connectIntercomClient(proxy, show.users.talker, {
+    frequencyHz: TALKER_HZ,
+  });
   context.after(talker.close);
   await talker.startTalk('PROD');
   await expectTones(listener, [TALKER_HZ, CONTROL_HZ]);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {isDeepStrictEqual} from 'node:util';
 import {connectIntercomClient} from './intercomClient.js';
 import {createShow} from './show.js';
+import {startTcpProxy} from './tcpProxy.js';
 
 /** The tones that `expectTones` listens for. None is a harmonic of another. */
 export const TONES_HZ = [430, 590, 730, 970, 1130, 1370, 1610, 1870];
@@ -94,3 +95,11 @@ export const describeDirectKey = username => ({
   type: 'direct',
   users: [username],
 });
+
+/** Starts a TCP proxy in front of `server`. Clients that use its `url` can be cut off. */
+export const startServerProxy = async server => {
+  const proxy = await startTcpProxy({
+    targetPort: Number(new URL(server.url).port),
+  });
+  return {...proxy, url: `http://127.0.0.1:${proxy.port}`};
+};

@@ -50,6 +50,16 @@ const createHandshakeMiddleware = (authenticateToken, logger) => {
   };
 };
 
+/** Returns the live set of TCP sockets that `httpServer` has upgraded and so no longer closes. */
+const trackUpgradedSockets = httpServer => {
+  const tcpSockets = new Set();
+  httpServer.on('upgrade', (_request, tcpSocket) => {
+    tcpSockets.add(tcpSocket);
+    tcpSocket.once('close', () => tcpSockets.delete(tcpSocket));
+  });
+  return tcpSockets;
+};
+
 const createClient = socket => ({
   session: socket.data.session,
   emit: (event, payload) => socket.emit(event, payload),
@@ -59,6 +69,7 @@ const createClient = socket => ({
 /** Serves the app's namespace and the console's namespace on `httpServer`. */
 export const attachSocketServer = (httpServer, {services, logger}) => {
   const {live} = services;
+  const tcpSockets = trackUpgradedSockets(httpServer);
   const io = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
@@ -98,6 +109,8 @@ export const attachSocketServer = (httpServer, {services, logger}) => {
     /** Closes every transport, so that clients reconnect by themselves. `httpServer` stays open. */
     close() {
       io.engine.close();
+      // A WebSocket would wait 30 s for the close frame of a phone that is out of reach.
+      tcpSockets.forEach(tcpSocket => tcpSocket.destroy());
     },
   };
 };

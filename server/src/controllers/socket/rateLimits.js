@@ -11,7 +11,7 @@ export const EVENT_RATES = Object.freeze({
   [ClientEvent.MEDIA_ANSWER]: {capacity: 20, refillPerSecond: 2},
 });
 
-/** A transport that exceeds this rate is closed. A message costs one token per started KiB. */
+/** A transport that exceeds this rate is closed. A message costs 1 token, plus 1 per KiB. */
 export const TRANSPORT_RATE = Object.freeze({
   capacity: 5000,
   refillPerSecond: 200,
