@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
@@ -10,12 +10,25 @@ import {createTestDatabase} from './testDatabase.js';
 
 const HOST = '127.0.0.1';
 
+// Below the ephemeral range, where no client socket takes a port before or between server starts.
+const listCandidatePorts = () =>
+  Array.from({length: 20}, () => randomInt(20000, 32000));
+
 export async function findFreeUdpPort() {
-  const socket = createSocket('udp4');
-  await once(socket.bind(0, HOST), 'listening');
-  const {port} = socket.address();
-  await once(socket.close(), 'close');
-  return port;
+  for (const port of listCandidatePorts()) {
+    const socket = createSocket('udp4');
+    try {
+      await once(socket.bind(port, HOST), 'listening');
+      return port;
+    } catch (error) {
+      if (error.code !== 'EADDRINUSE') {
+        throw error;
+      }
+    } finally {
+      await once(socket.close(), 'close');
+    }
+  }
+  throw new Error(`No free UDP port on ${HOST}`);
 }
 
 /**
@@ -44,7 +57,7 @@ export async function createTestEnvironment(overrides, addCleanup) {
   const administrator = {username: 'administrator', password: randomUUID()};
   await saveAdministrator({databaseUrl: env.DATABASE_URL, ...administrator});
   // Chosen last, which leaves other processes the least time to take them.
-  env.PORT ??= String(await getPort({host: HOST}));
+  env.PORT ??= String(await getPort({host: HOST, port: listCandidatePorts()}));
   env.MEDIA_PORT ??= String(await findFreeUdpPort());
   return {env, administrator};
 }
