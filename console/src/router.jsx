@@ -23,7 +23,7 @@ export const router = createBrowserRouter(
     {
       Component: SessionGate,
       ErrorBoundary: ErrorPage,
-      // The inner boundary keeps the frame mounted, so a page error does not stop a publication.
+      // The inner boundary keeps the navigation and the publishing controls after a page error.
       children: [{ErrorBoundary: ErrorPage, children: pageRoutes}],
     },
   ],

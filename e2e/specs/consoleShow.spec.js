@@ -96,7 +96,7 @@ test('a show built in the console from an empty database carries talk, IFB and t
   ]);
 });
 
-test('publishing survives a server restart, warns before the tab closes and ends with its token', async ({
+test('publishing survives a server restart and a revoked session, warns before the tab closes and ends with its token', async ({
   server,
   createShow,
   adminConsole,
@@ -127,6 +127,18 @@ test('publishing survives a server restart, warns before the tab closes and ends
   const host = await connectPeer(users.host);
   await expectTone(host, AUDIO_INPUT_HZ);
   await expect(publication).toContainText('Publishing');
+
+  const {id} = (await server.adminApi.get('/admin/users')).find(
+    user => user.role === 'admin',
+  );
+  await server.adminApi.patch(`/admin/users/${id}`, {
+    password: server.administrator.password,
+  });
+  await expect(adminConsole.getField('Username')).toBeVisible();
+  await expect(publication).toContainText('Publishing');
+  await expectTone(host, AUDIO_INPUT_HZ);
+  await adminConsole.signIn(server.administrator);
+  await adminConsole.openPage('Users');
 
   const [unloadPrompt] = await Promise.all([
     page.waitForEvent('dialog'),

@@ -1,8 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 import {channelsQuery} from '../services/queries';
 
-/** Returns the latest version of `channel`, or `channel` itself once it has been deleted. */
+/** Returns the cached version of `channel`, or else `channel`. Needs no session. */
 export const useCurrentChannel = channel => {
-  const {data: channels} = useQuery(channelsQuery);
+  const {data: channels} = useQuery({...channelsQuery, enabled: false});
   return channels?.find(({id}) => id === channel.id) ?? channel;
 };

@@ -2,7 +2,6 @@ import {clearSession, saveSession} from '../stores/sessionStore';
 import {requestLogin, requestLogout} from './api/authRequests';
 import {stopAllPublications} from './publishing/publicationService';
 import {queryClient} from './queryClient';
-import {connectRealtime} from './realtimeService';
 
 export const signIn = async credentials => {
   const session = await requestLogin(credentials);
@@ -12,15 +11,7 @@ export const signIn = async credentials => {
 
 /** Removes the local session even if the server cannot be reached to revoke it. */
 export const signOut = async () => {
+  stopAllPublications();
   await Promise.allSettled([requestLogout()]);
   clearSession();
-};
-
-/** Starts what runs for as long as a session exists, and returns the function that stops it. */
-export const startSessionServices = () => {
-  const disconnectRealtime = connectRealtime();
-  return () => {
-    disconnectRealtime();
-    stopAllPublications();
-  };
 };

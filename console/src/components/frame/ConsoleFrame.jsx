@@ -4,14 +4,13 @@ import {useEffect} from 'react';
 import {Outlet, ScrollRestoration} from 'react-router';
 import {useCompactLayout} from '../../hooks/useCompactLayout';
 import {useConsoleHeading} from '../../hooks/useConsoleHeading';
-import {startSessionServices} from '../../services/sessionService';
+import {connectRealtime} from '../../services/realtimeService';
 import ItemSummary from '../common/ItemSummary';
 import Logo from '../common/Logo';
 import PublicationList from '../publishing/PublicationList';
 import RecorderFaultAlert from '../recordings/RecorderFaultAlert';
 import AccountMenu from './AccountMenu';
 import ConnectionBanner from './ConnectionBanner';
-import NavigationGuard from './NavigationGuard';
 import NavigationLinks from './NavigationLinks';
 
 const TITLE_BAR_HEIGHT = 64;
@@ -20,7 +19,7 @@ const ConsoleFrame = ({user}) => {
   const isCompact = useCompactLayout();
   const {title, subtitle} = useConsoleHeading();
   const {ref: bannersRef, height: bannersHeight} = useElementSize();
-  useEffect(startSessionServices, []);
+  useEffect(connectRealtime, []);
 
   return (
     <AppShell
@@ -60,7 +59,6 @@ const ConsoleFrame = ({user}) => {
           <Outlet />
         </Stack>
       </AppShell.Main>
-      <NavigationGuard />
       <ScrollRestoration />
     </AppShell>
   );

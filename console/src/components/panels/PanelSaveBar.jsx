@@ -28,25 +28,27 @@ const PanelSaveBar = ({editor, savedPanel}) => {
         <ErrorAlert error={describeSaveError(editor)} />
       )}
       <Group gap={8} justify="flex-end">
-        <Box flex="1 1 12rem" miw={0} pl={4}>
+        <Box flex="1 1 8rem" miw={0} pl={4}>
           <ItemSummary
             name="Not saved"
             detail={`You ${describePanelChanges(editor.base, editor.draft)}.`}
           />
         </Box>
-        <Button
-          variant="default"
-          disabled={editor.isSaving}
-          onClick={confirmation.open}>
-          Discard
-        </Button>
-        {editor.hasConflict ? (
-          <Button onClick={editor.mergeDraft}>Keep both</Button>
-        ) : (
-          <Button loading={editor.isSaving} onClick={editor.saveDraft}>
-            Save panel
+        <Group gap={8}>
+          <Button
+            variant="default"
+            disabled={editor.isSaving}
+            onClick={confirmation.open}>
+            Discard
           </Button>
-        )}
+          {editor.hasConflict ? (
+            <Button onClick={editor.mergeDraft}>Keep both</Button>
+          ) : (
+            <Button loading={editor.isSaving} onClick={editor.saveDraft}>
+              Save panel
+            </Button>
+          )}
+        </Group>
       </Group>
       {isConfirming && (
         <DiscardChangesDialog

@@ -1,7 +1,3 @@
-import {
-  selectIsPublishing,
-  usePublicationStore,
-} from '../../stores/publicationStore';
 import {useSessionStore} from '../../stores/sessionStore';
 import WarningAlert from '../common/WarningAlert';
 
@@ -10,12 +6,10 @@ const OwnAccountWarning = ({user}) => {
   const isOwnAccount = useSessionStore(
     state => state.session?.user.id === user.id,
   );
-  const isPublishing = usePublicationStore(selectIsPublishing);
   return (
     isOwnAccount && (
       <WarningAlert>
-        This is your own account. You will be signed out
-        {isPublishing && ', and this computer will stop publishing'}.
+        This is your own account. You will be signed out.
       </WarningAlert>
     )
   );

@@ -1,6 +1,7 @@
 import {ErrorCode, RECONNECTION_OPTIONS} from '@cuedial/protocol';
 import {PublicationState} from '../../stores/publicationStore';
 import {openAudioInput} from './audioInput';
+import {waitForDelay} from './delay';
 import {runWhipSession} from './whipSession';
 
 const FATAL_MESSAGE_BY_CODE = {
@@ -8,14 +9,11 @@ const FATAL_MESSAGE_BY_CODE = {
   [ErrorCode.NOT_FOUND]: 'The feed was deleted.',
 };
 
-const waitForBackoff = failureCount => {
-  const {reconnectionDelay, reconnectionDelayMax} = RECONNECTION_OPTIONS;
-  const delayMs = Math.min(
-    reconnectionDelay * 2 ** failureCount,
-    reconnectionDelayMax,
+const getBackoffMs = failureCount =>
+  Math.min(
+    RECONNECTION_OPTIONS.reconnectionDelay * 2 ** failureCount,
+    RECONNECTION_OPTIONS.reconnectionDelayMax,
   );
-  return new Promise(resolve => setTimeout(resolve, delayMs));
-};
 
 /**
  * Publishes `initialInput`, and takes ownership of it. Retries after a lost connection or an
@@ -73,7 +71,7 @@ export const createFeedPublisher = ({
           break;
         }
         reportState(PublicationState.RECONNECTING, error.message);
-        await waitForBackoff(failureCount++);
+        await waitForDelay(getBackoffMs(failureCount++), signal);
       }
     }
     // Also releases an input that finished opening after `close` was called.

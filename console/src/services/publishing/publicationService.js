@@ -3,12 +3,12 @@ import {
   removePublication,
   updatePublication,
 } from '../../stores/publicationStore';
-import {getSession} from '../../stores/sessionStore';
 import {createIngestToken} from '../api/channelRequests';
 import {openAudioInput} from './audioInput';
 import {createFeedPublisher} from './feedPublisher';
 
-// Publishers live outside React, so that they keep running across pages.
+// Publishers live outside React, so that they keep running across pages. They use ingest tokens,
+// so a session that expires or is ended elsewhere does not take a feed off air.
 const publisherByChannelId = new Map();
 
 export const stopPublication = channelId => {
@@ -27,10 +27,6 @@ export const startPublication = async ({channel, deviceId}) => {
     input.close();
     throw error;
   });
-  if (!getSession()) {
-    input.close();
-    return;
-  }
 
   stopPublication(channel.id);
   updatePublication(channel.id, {

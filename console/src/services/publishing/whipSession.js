@@ -1,49 +1,47 @@
 import {createWhipSession, deleteWhipSession} from '../api/whipRequests';
+import {waitForDelay} from './delay';
 
 const BITRATE_BPS = 64_000;
+const CHECK_INTERVAL_MS = 250;
 const CONNECT_TIMEOUT_MS = 8000;
+// The relay sends a receiver report every 500 ms. `connectionState` takes 6 s to show a loss.
+const REPORT_TIMEOUT_MS = 2000;
 
-const createMediaBlockedError = () =>
-  new Error("No audio path. Check that the server's media UDP port is open.");
+const getReceivedByteCount = async connection => {
+  const report = await connection.getStats();
+  return [...report.values()].find(({type}) => type === 'transport')
+    ?.bytesReceived;
+};
 
 /** Resolves when `signal` aborts, and rejects when the connection or the track fails. */
-const monitorConnection = ({connection, sender, signal, onConnected}) => {
-  const listeners = new AbortController();
-  let connectTimer;
+const monitorConnection = async ({connection, track, signal, onConnected}) => {
+  let deadlineMs = performance.now() + CONNECT_TIMEOUT_MS;
+  let previousByteCount = null;
 
-  return new Promise((resolve, reject) => {
-    const addListener = (target, type, listener) =>
-      target.addEventListener(type, listener, {signal: listeners.signal});
-    const checkState = () => {
-      if (signal.aborted) {
-        resolve();
-      } else if (sender.track.readyState === 'ended') {
-        reject(new Error('The audio input was disconnected.'));
-      } else if (
-        // A DTLS close by the server leaves `connectionState` unchanged for several seconds.
-        sender.transport.state === 'closed' ||
-        ['disconnected', 'failed'].includes(connection.connectionState)
-      ) {
-        reject(new Error('The connection to the server was lost.'));
-      } else if (connection.connectionState === 'connected') {
-        clearTimeout(connectTimer);
+  while (!signal.aborted) {
+    const byteCount = await getReceivedByteCount(connection);
+    const hasConnected = previousByteCount !== null;
+    if (track.readyState === 'ended') {
+      throw new Error('The audio input was disconnected.');
+    }
+    if (
+      connection.connectionState === 'connected' &&
+      byteCount !== previousByteCount
+    ) {
+      previousByteCount = byteCount;
+      deadlineMs = performance.now() + REPORT_TIMEOUT_MS;
+      if (!hasConnected) {
         onConnected();
       }
-    };
-
-    connectTimer = setTimeout(
-      () => reject(createMediaBlockedError()),
-      CONNECT_TIMEOUT_MS,
-    );
-    addListener(signal, 'abort', checkState);
-    addListener(sender.track, 'ended', checkState);
-    addListener(sender.transport, 'statechange', checkState);
-    addListener(connection, 'connectionstatechange', checkState);
-    checkState();
-  }).finally(() => {
-    clearTimeout(connectTimer);
-    listeners.abort();
-  });
+    } else if (performance.now() > deadlineMs) {
+      throw new Error(
+        hasConnected
+          ? 'The connection to the server was lost.'
+          : "No audio path. Check that the server's media UDP port is open.",
+      );
+    }
+    await waitForDelay(CHECK_INTERVAL_MS, signal);
+  }
 };
 
 /** Sends `track` over one WHIP session. Resolves after `signal` aborts; rejects on any failure. */
@@ -57,7 +55,7 @@ export const runWhipSession = async ({
   const connection = new RTCPeerConnection();
   let session;
   try {
-    const {sender} = connection.addTransceiver(track, {
+    connection.addTransceiver(track, {
       direction: 'sendonly',
       sendEncodings: [{maxBitrate: BITRATE_BPS}],
     });
@@ -69,7 +67,7 @@ export const runWhipSession = async ({
       type: 'answer',
       sdp: session.answerSdp,
     });
-    await monitorConnection({connection, sender, signal, onConnected});
+    await monitorConnection({connection, track, signal, onConnected});
   } finally {
     connection.close();
     if (session) {
