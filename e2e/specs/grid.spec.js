@@ -17,7 +17,10 @@ const describeShow = directorKeys => ({
       username: 'director',
       keys: directorKeys.map(key => ({channels: ['PROD'], ...key})),
     },
-    {username: 'producer', keys: ['PROD']},
+    {
+      username: 'producer',
+      keys: ['PROD', {label: 'DIRECTOR', type: 'direct', users: ['director']}],
+    },
   ],
 });
 
@@ -103,9 +106,10 @@ test('a swipe or a scroll that starts on a talk button never latches it', async 
   await expectTone(producer, DIRECTOR_HZ);
 });
 
-test('the grid scrolls to a direct key that is opened from Presence', async ({
+test('a key out of view announces its call, and Presence scrolls to it', async ({
   createShow,
   openDevice,
+  connectPeer,
 }) => {
   const {users} = await createShow(
     describeShow([
@@ -115,8 +119,13 @@ test('the grid scrolls to a direct key that is opened from Presence', async ({
   );
   const {page, tapControl} = await openDevice(users.director);
 
+  const producer = await connectPeer(users.producer, {withMedia: false});
+
+  await producer.sendCall('DIRECTOR');
+  await expect(page.getByTestId('notice')).toContainText('producer is calling');
+
   await tapControl('Presence');
-  await tapControl('producer, Offline');
+  await tapControl('producer, Online');
 
   await expect(page.getByTestId('key-PRODUCER')).toBeInViewport({ratio: 1});
 });

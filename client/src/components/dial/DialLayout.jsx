@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {getKeyTraits} from '../../domain/keyStatus';
 import {splitIntoPages} from '../../domain/panelLayout';
 import {useFormFactor} from '../../hooks/useFormFactor';
+import {useKeyDisplay} from '../../hooks/useKeyDisplay';
 import {useKeyReveal} from '../../hooks/useKeyReveal';
 import {useServices} from '../../hooks/useServices';
 import {spacing} from '../../theme';
@@ -29,6 +30,7 @@ const DialLayout = ({panel, keys, toolbar}) => {
   const selectedKey =
     adjustableKeys.find(key => key.id === selectedKeyId) ?? adjustableKeys[0];
 
+  useKeyDisplay(keyId => pages[pageIndex].some(key => key.id === keyId));
   useKeyReveal(
     keys,
     useCallback(

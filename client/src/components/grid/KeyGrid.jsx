@@ -1,6 +1,7 @@
 import {useCallback, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useFormFactor} from '../../hooks/useFormFactor';
+import {useKeyDisplay} from '../../hooks/useKeyDisplay';
 import {useKeyReveal} from '../../hooks/useKeyReveal';
 import {useServices} from '../../hooks/useServices';
 import {useViewSize} from '../../hooks/useViewSize';
@@ -20,19 +21,32 @@ const KeyGrid = ({panel, keys}) => {
   const cell = useFormFactor().isTablet ? TABLET_CELL : PHONE_CELL;
   const scrollViewRef = useRef(null);
   const scrolledAtMsRef = useRef(-Infinity);
+  const scrollOffsetRef = useRef(0);
   const [size, handleLayout] = useViewSize();
+  const [viewportSize, handleViewportLayout] = useViewSize();
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
     Math.floor((size?.width ?? 0) / cell.minWidth),
   );
 
+  const getCellTop = useCallback(
+    keyIndex => Math.floor(keyIndex / columnCount) * cell.height,
+    [cell, columnCount],
+  );
+
+  useKeyDisplay(keyId => {
+    const keyIndex = keys.findIndex(key => key.id === keyId);
+    const top = getCellTop(keyIndex) - scrollOffsetRef.current;
+    return top >= 0 && top + cell.height / 2 <= viewportSize?.height;
+  });
+
   const revealKey = useCallback(
     keyIndex =>
       scrollViewRef.current.scrollTo({
-        y: Math.floor(keyIndex / columnCount) * cell.height,
+        y: getCellTop(keyIndex),
         animated: false,
       }),
-    [cell, columnCount],
+    [getCellTop],
   );
   useKeyReveal(size ? keys : [], revealKey);
 
@@ -41,7 +55,8 @@ const KeyGrid = ({panel, keys}) => {
     [],
   );
 
-  const handleScroll = () => {
+  const handleScroll = ({nativeEvent}) => {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
     scrolledAtMsRef.current = performance.now();
     const {holds} = useTalkStore.getState();
     keys
@@ -52,11 +67,12 @@ const KeyGrid = ({panel, keys}) => {
   return (
     <ScrollView
       ref={scrollViewRef}
-      testID="key-grid"
+
       alwaysBounceVertical={false}
       indicatorStyle="white"
       scrollEventThrottle={16}
       style={styles.scrollView}
+      onLayout={handleViewportLayout}
       onScroll={handleScroll}>
       <View style={styles.cells} onLayout={handleLayout}>
         {size &&

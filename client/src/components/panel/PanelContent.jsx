@@ -13,7 +13,7 @@ import PanelToolbar from './PanelToolbar';
 import ReplyBar from './ReplyBar';
 
 const PanelContent = ({panel, layout}) => {
-  const {talk, meters, calls} = useServices();
+  const {talk, meters} = useServices();
   const {width} = useWindowDimensions();
   const {isLandscape, isTablet, isCompact} = useFormFactor();
   const keys = useStableKeyOrder(panel.keys);
@@ -25,12 +25,6 @@ const PanelContent = ({panel, layout}) => {
     useCallback(
       () => (layout === 'dial' ? undefined : meters.observeLevels()),
       [layout, meters],
-    ),
-  );
-  useFocusEffect(
-    useCallback(
-      () => (layout === 'ifb' ? undefined : calls.registerKeyDisplay()),
-      [calls, layout],
     ),
   );
 
