@@ -26,7 +26,7 @@ export const createListenRoutes = (panelIndex, listenKeyIds) => {
   const idleProgramLabels = [];
 
   for (const [targetId, keys] of keysByTargetId) {
-    const directKeys = keys.filter(key => key.type === 'direct');
+    const directKeys = panelIndex.listDirectKeys(targetId);
     const channelKeys = keys.filter(
       key => isListening(key) && key.targetChannelIds.includes(targetId),
     );

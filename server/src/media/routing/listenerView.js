@@ -1,4 +1,4 @@
-import {getTargetUserIds, REPLY_KEY_ID} from '@cuedial/protocol';
+import {REPLY_KEY_ID} from '@cuedial/protocol';
 import {createLabel} from './slots.js';
 
 /**
@@ -35,44 +35,60 @@ export const listSources = ({userId, routes}, getTalkerIds) => {
   }));
 };
 
+export const createIdleTally = keyId => ({
+  keyId,
+  talkerIds: [],
+  ifbInUse: false,
+  hasSignal: false,
+});
+
 /**
  * Lists `{keyId, talkerIds, ifbInUse, hasSignal}` for each key of `listener` that is not idle.
  * Tally is independent of the listen set, and never includes the listener's own talk.
  */
 export const listTally = ({userId, panelIndex}, getTalkerIds, hasSignal) => {
-  const listOtherTalkers = targetIds => {
-    const talkerIds = [];
-    for (const targetId of targetIds) {
-      for (const talkerId of getTalkerIds(targetId)) {
-        if (talkerId !== userId) {
-          talkerIds.push(talkerId);
-        }
-      }
+  const {keysByTargetId, talentIds} = panelIndex;
+  const talliesByKeyId = new Map();
+  const ensureTally = keyId => {
+    if (!talliesByKeyId.has(keyId)) {
+      talliesByKeyId.set(keyId, createIdleTally(keyId));
     }
-    return targetIds.length > 1 ? [...new Set(talkerIds)] : talkerIds;
+    return talliesByKeyId.get(keyId);
   };
-  const directTalkerIds = listOtherTalkers([userId]);
+  const addTalker = (keyId, talkerId) => {
+    const {talkerIds} = ensureTally(keyId);
+    if (!talkerIds.includes(talkerId)) {
+      talkerIds.push(talkerId);
+    }
+  };
+  const listOtherTalkers = targetId =>
+    [...getTalkerIds(targetId)].filter(talkerId => talkerId !== userId);
 
-  return [
-    ...panelIndex.keys.map(key => ({
-      keyId: key.id,
-      talkerIds:
-        key.type === 'direct'
-          ? directTalkerIds.filter(talkerId => talkerId === key.targetUserId)
-          : listOtherTalkers(key.targetChannelIds),
-      ifbInUse:
-        listOtherTalkers(
-          getTargetUserIds(key).filter(id => panelIndex.talentIds.has(id)),
-        ).length > 0,
-      hasSignal: key.type === 'program' && hasSignal(key.targetChannelIds[0]),
-    })),
-    {
-      keyId: REPLY_KEY_ID,
-      talkerIds: directTalkerIds,
-      ifbInUse: false,
-      hasSignal: false,
-    },
-  ].filter(
-    tally => tally.talkerIds.length > 0 || tally.ifbInUse || tally.hasSignal,
-  );
+  const addTargetTalk = (key, targetId) => {
+    const talkerIds = listOtherTalkers(targetId);
+    if (key.targetChannelIds.includes(targetId)) {
+      talkerIds.forEach(talkerId => addTalker(key.id, talkerId));
+    } else if (talkerIds.length > 0 && talentIds.has(targetId)) {
+      ensureTally(key.id).ifbInUse = true;
+    }
+  };
+
+  // This runs for every listener of every press, so an idle target costs only one look-up.
+  keysByTargetId.forEach((keys, targetId) => {
+    if (getTalkerIds(targetId).size > 0) {
+      keys.forEach(key => addTargetTalk(key, targetId));
+    }
+  });
+  for (const key of panelIndex.programKeys) {
+    if (hasSignal(key.targetChannelIds[0])) {
+      ensureTally(key.id).hasSignal = true;
+    }
+  }
+  for (const talkerId of listOtherTalkers(userId)) {
+    addTalker(REPLY_KEY_ID, talkerId);
+    panelIndex
+      .listDirectKeys(talkerId)
+      .forEach(key => addTalker(key.id, talkerId));
+  }
+  return [...talliesByKeyId.values()];
 };

@@ -17,8 +17,12 @@ export const indexPanel = panel => {
   const talentIds = new Set(
     panel.users.filter(user => user.role === 'talent').map(user => user.id),
   );
+  const listKeys = targetId => keysByTargetId.get(targetId) ?? [];
   return {
-    keys: panel.keys,
+    listKeys,
+    listDirectKeys: userId =>
+      listKeys(userId).filter(key => key.type === 'direct'),
+    programKeys: panel.keys.filter(key => key.type === 'program'),
     keysByTargetId,
     talentIds,
     isTalent: talentIds.has(panel.userId),

@@ -8,9 +8,6 @@ import {
 import {requireKey} from './talkGate.js';
 
 export const createCalls = ({graph, connectionsByUserId}) => {
-  const listKeys = (userId, targetId) =>
-    graph.getPanelIndex(userId).keysByTargetId.get(targetId) ?? [];
-
   /** Returns `{toKeyTarget, keys}` for each connected user that `key` reaches. */
   const findRecipients = (callerId, key) => {
     const recipientsById = new Map();
@@ -22,17 +19,14 @@ export const createCalls = ({graph, connectionsByUserId}) => {
 
     for (const userId of getTargetUserIds(key)) {
       if (connectionsByUserId.has(userId)) {
-        const keys = listKeys(userId, callerId);
-        addRecipient(
-          userId,
-          userId,
-          keys.filter(({type}) => type === 'direct'),
-        );
+        const keys = graph.getPanelIndex(userId).listDirectKeys(callerId);
+        addRecipient(userId, userId, keys);
       }
     }
     for (const channelId of key.targetChannelIds) {
       for (const userId of graph.getHolderIds(channelId)) {
-        addRecipient(userId, channelId, listKeys(userId, channelId));
+        const keys = graph.getPanelIndex(userId).listKeys(channelId);
+        addRecipient(userId, channelId, keys);
       }
     }
     recipientsById.delete(callerId);

@@ -1,8 +1,8 @@
 import {ServerEvent} from '@cuedial/protocol';
+import {createIdleTally} from '../../media/routing/listenerView.js';
 
-const IDLE_TALLY = {talkerIds: [], ifbInUse: false, hasSignal: false};
-
-const isSameTally = (tally, otherTally = IDLE_TALLY) =>
+const isSameTally = (tally, otherTally) =>
+  otherTally !== undefined &&
   tally.ifbInUse === otherTally.ifbInUse &&
   tally.hasSignal === otherTally.hasSignal &&
   tally.talkerIds.join() === otherTally.talkerIds.join();
@@ -29,7 +29,7 @@ export const createTally = ({graph, replies, feeds}) => {
           ),
           ...[...sent.talliesByKeyId.keys()]
             .filter(keyId => !talliesByKeyId.has(keyId))
-            .map(keyId => ({keyId, ...IDLE_TALLY})),
+            .map(createIdleTally),
         ];
     if (snapshot || keys.length > 0 || replyUserId !== sent.replyUserId) {
       connection.emit(ServerEvent.TALK_STATE, {snapshot, keys, replyUserId});
