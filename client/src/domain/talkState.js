@@ -59,13 +59,17 @@ const addHold = (state, {controlId, timeMs}, context) => {
   };
 };
 
-const releaseHold = (state, {controlId, timeMs}, context) => {
+/**
+ * `isLongPress` is the gesture recogniser's verdict. A stalled JavaScript thread delivers a long
+ * hold's press and release together, so `timeMs` alone would take it for a tap.
+ */
+const releaseHold = (state, {controlId, timeMs, isLongPress}, context) => {
   const hold = state.holds[controlId];
   if (!hold) {
     return state;
   }
   const talkMode = getTalkMode(controlId, context);
-  const isTap = timeMs - hold.pressedAtMs <= LATCH_THRESHOLD_MS;
+  const isTap = !isLongPress && timeMs - hold.pressedAtMs <= LATCH_THRESHOLD_MS;
   const shouldLatch =
     hold.canLatch &&
     (talkMode === 'latching' || (talkMode === 'both' && isTap));

@@ -120,8 +120,10 @@ export const createTalkService = ({
     }
   };
 
-  const createControlHandler = type => controlId =>
-    dispatchAction({type, controlId, timeMs: performance.now()});
+  const createControlHandler =
+    type =>
+    (controlId, {isLongPress} = {}) =>
+      dispatchAction({type, controlId, isLongPress, timeMs: performance.now()});
 
   const releaseHolds = () => dispatchAction({type: 'cancelHolds'});
 

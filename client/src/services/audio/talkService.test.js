@@ -127,3 +127,9 @@ test('going to the background releases a hold and keeps a latch', () => {
   harness.platform.appState.emitEvent({isActive: false});
   expect(useTalkStore.getState().openKeyIds).toEqual(['PROD']);
 });
+
+test('a long press whose press and release arrive together does not latch', () => {
+  talk.pressControl('PROD');
+  talk.releaseControl('PROD', {isLongPress: true});
+  expect(useTalkStore.getState().openKeyIds).toEqual([]);
+});
