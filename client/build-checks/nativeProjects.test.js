@@ -78,3 +78,25 @@ for (const [projectFile, baseDirectory] of [
     assert.deepEqual(missingPaths, []);
   });
 }
+
+test('the Android manifest declares the Bluetooth permissions of every supported version', () => {
+  const manifest = readClientFile('android/app/src/main/AndroidManifest.xml');
+  const missingPermissions = [
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
+    'BLUETOOTH_CONNECT',
+    'BLUETOOTH_SCAN',
+  ].filter(name => !manifest.includes(`"android.permission.${name}"`));
+  assert.deepEqual(missingPermissions, []);
+});
+
+test('Info.plist names a compiled scene delegate, which the iOS 27 SDK requires', () => {
+  const className = readClientFile('ios/Cuedial/Info.plist').match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+  )?.[1];
+  assert.ok(
+    readClientFile('ios/Cuedial.xcodeproj/project.pbxproj').includes(
+      `/* ${className}.swift in Sources */,`,
+    ),
+  );
+});
