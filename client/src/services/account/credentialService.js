@@ -18,9 +18,16 @@ export const createCredentialService = ({
   const {secureStorage, crashReporter} = platform;
   /** `{session, pendingRefresh}`: one object per sign-in, so that late replies can be told apart. */
   let currentLogin = null;
+  let pendingWrite = Promise.resolve();
+
+  // Android's keychain module runs a deletion at once, ahead of a save that is still encrypting.
+  const enqueueWrite = writeStorage =>
+    (pendingWrite = pendingWrite
+      .then(writeStorage)
+      .catch(crashReporter.captureError));
 
   const saveSession = session =>
-    secureStorage.saveSession(session).catch(crashReporter.captureError);
+    enqueueWrite(() => secureStorage.saveSession(session));
 
   const reportRefusal = (login, error) => {
     if (login === currentLogin && SESSION_REFUSAL_CODES.includes(error.code)) {
@@ -55,11 +62,16 @@ export const createCredentialService = ({
       if (!login || login !== currentLogin) {
         return false;
       }
-      if (error.code !== ErrorCode.UNAUTHORIZED || !canRefresh) {
+      // The refusal of a token that has since been replaced says nothing about the session.
+      const isCurrentToken = login.session.accessToken === accessToken;
+      if (
+        error.code !== ErrorCode.UNAUTHORIZED ||
+        (isCurrentToken && !canRefresh)
+      ) {
         reportRefusal(login, error);
         return false;
       }
-      if (login.session.accessToken === accessToken) {
+      if (isCurrentToken) {
         await (login.pendingRefresh ??= refreshTokens(login));
       }
       return login === currentLogin;
@@ -70,7 +82,7 @@ export const createCredentialService = ({
 
   const clearSession = () => {
     currentLogin = null;
-    secureStorage.clearSession().catch(crashReporter.captureError);
+    enqueueWrite(() => secureStorage.clearSession());
   };
 
   return {

@@ -81,3 +81,17 @@ test.each([null, {baseUrl: 'https://other.test'}])(
     expect(await platform.secureStorage.loadSession()).toBeNull();
   },
 );
+
+test('a sign-out during a slow keychain write leaves no stored session', async () => {
+  jest.useFakeTimers();
+  const {saveSession} = platform.secureStorage;
+  platform.secureStorage.saveSession = async session => {
+    await new Promise(resolve => setTimeout(resolve, 100));
+    await saveSession(session);
+  };
+  recoverGrant();
+  await jest.advanceTimersByTimeAsync(0);
+  credentials.clearSession();
+  await jest.runAllTimersAsync();
+  expect(await platform.secureStorage.loadSession()).toBeNull();
+});

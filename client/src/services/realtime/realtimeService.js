@@ -63,6 +63,8 @@ export const createRealtimeService = ({platform, credentials}) => {
 
   const handleConnectError = async ({data: refusal = {}}) => {
     if (socket.active) {
+      // A transport failure can outlast the refreshed token.
+      hasRefreshedToken = false;
       return;
     }
     const refusedSocket = socket;
