@@ -24,12 +24,15 @@ const isDetecting = () => {
 };
 
 /** Polls the input level while VOX or a meter needs it, and reports voice activity to `talk`. */
-export const createVoxService = ({talk, media}) => {
+export const createVoxService = ({platform, talk, media}) => {
   let gate = CLOSED_VOX_GATE;
   let hangTimer = null;
   let stopPolling = null;
   let observerCount = 0;
+  let isAppActive = true;
   let subscriptions = [];
+
+  const isMeterVisible = () => observerCount > 0 && isAppActive;
 
   // A timer closes the gate, so that it closes even if the level source stops answering.
   const reportVoiceActivity = () => {
@@ -56,7 +59,7 @@ export const createVoxService = ({talk, media}) => {
       });
       reportVoiceActivity();
     }
-    if (observerCount > 0) {
+    if (isMeterVisible()) {
       useAudioStore.setState({inputLevelDb: levelDb});
     }
   };
@@ -64,7 +67,7 @@ export const createVoxService = ({talk, media}) => {
   const updateDetector = () => {
     const isStarted = subscriptions.length > 0;
     const shouldDetect = isStarted && isDetecting();
-    if (shouldDetect || (isStarted && observerCount > 0)) {
+    if (shouldDetect || (isStarted && isMeterVisible())) {
       stopPolling ??= startPolling({
         readValue: media.getInputLevel,
         onValue: handleLevel,
@@ -103,9 +106,15 @@ export const createVoxService = ({talk, media}) => {
     },
 
     start() {
-      subscriptions = [useSettingsStore, useTalkStore].map(store =>
-        store.subscribe(updateDetector),
-      );
+      isAppActive = true;
+      subscriptions = [
+        useSettingsStore.subscribe(updateDetector),
+        useTalkStore.subscribe(updateDetector),
+        platform.appState.subscribe(({isActive}) => {
+          isAppActive = isActive;
+          updateDetector();
+        }),
+      ];
       updateDetector();
     },
 

@@ -45,6 +45,21 @@ test('the meter shows the level without opening the microphone', async () => {
   expect(media.getInputLevel).toHaveBeenCalledTimes(1);
 });
 
+test('in the background the level is read for VOX but not for the meter', async () => {
+  harness.service.observeInputLevel();
+  harness.platform.appState.emitEvent({isActive: false});
+  await supplyLevel(-20, 1000);
+  expect(media.getInputLevel).not.toHaveBeenCalled();
+
+  harness.service.setEnabled(true);
+  await supplyLevel(-20);
+  expect(harness.isMicrophoneOpen()).toBe(true);
+
+  harness.platform.appState.emitEvent({isActive: true});
+  await supplyLevel(-20);
+  expect(useAudioStore.getState().inputLevelDb).toBeCloseTo(-20);
+});
+
 test('speech opens the armed keys only above the threshold', async () => {
   harness.service.setEnabled(true);
   await supplyLevel(-40);
