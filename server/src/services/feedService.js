@@ -29,6 +29,9 @@ export function createFeedService({relay, bus, channels, logger}) {
   const routeToTap = (channelId, sourceIds) =>
     relay.applyRouting({taps: [{tapId: channelId, sourceIds}]});
 
+  const isCurrentPublisher = (channelId, publisherId) =>
+    publishersByChannelId.get(channelId)?.publisherId === publisherId;
+
   async function removePublisher(channelId) {
     if (publishersByChannelId.delete(channelId)) {
       relay.closeIngest(channelId);
@@ -87,16 +90,24 @@ export function createFeedService({relay, bus, channels, logger}) {
         publisherId,
         reservedUntilMs: performance.now() + RESERVATION_MS,
       });
-      const [answerSdp] = await Promise.all([
-        relay.createIngest(channelId, offer),
-        routeToTap(channelId, [channelId]),
-      ]);
-      return {publisherId, answerSdp};
+      try {
+        const [answerSdp] = await Promise.all([
+          relay.createIngest(channelId, offer),
+          routeToTap(channelId, [channelId]),
+        ]);
+        return {publisherId, answerSdp};
+      } catch (error) {
+        // The reservation would refuse the publisher's own retry.
+        if (isCurrentPublisher(channelId, publisherId)) {
+          await removePublisher(channelId);
+        }
+        throw error;
+      }
     },
 
     async deletePublisher({channelId, token, publisherId}) {
       await authenticatePublisher(channelId, token);
-      if (publishersByChannelId.get(channelId)?.publisherId !== publisherId) {
+      if (!isCurrentPublisher(channelId, publisherId)) {
         throw new ProtocolError(
           ErrorCode.NOT_FOUND,
           'This WHIP session has already ended',
