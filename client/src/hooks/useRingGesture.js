@@ -1,8 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {isDrag} from '../domain/touchDistance';
-
-const LONG_PRESS_MS = 600;
+import {LONG_PRESS_MS} from './usePressGesture';
 
 /**
  * Recognizes taps and long presses on the dial's segments. Views are rectangular, so one gesture

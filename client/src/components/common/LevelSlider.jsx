@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {colors, sizes} from '../../theme';
+import NativeTouchForwarder from './NativeTouchForwarder';
 
 /** A slider, from 0 to 1 by default, named `label`. Other props go to `Slider`. */
 const LevelSlider = ({
@@ -11,23 +12,30 @@ const LevelSlider = ({
   step = 0.01,
   style,
   ...props
-}) => (
-  <Slider
-    accessibilityLabel={label}
-    aria-valuemin={minimumValue}
-    aria-valuemax={maximumValue}
-    aria-valuenow={value}
-    value={value}
-    minimumValue={minimumValue}
-    maximumValue={maximumValue}
-    step={step}
-    minimumTrackTintColor={colors.blue}
-    maximumTrackTintColor={colors.border}
-    thumbTintColor={colors.text}
-    style={[styles.slider, style]}
-    {...props}
-  />
-);
+}) => {
+  const slider = (
+    <Slider
+      accessibilityLabel={label}
+      aria-valuemin={minimumValue}
+      aria-valuemax={maximumValue}
+      aria-valuenow={value}
+      value={value}
+      minimumValue={minimumValue}
+      maximumValue={maximumValue}
+      step={step}
+      minimumTrackTintColor={colors.blue}
+      maximumTrackTintColor={colors.border}
+      thumbTintColor={colors.text}
+      style={[styles.slider, style]}
+      {...props}
+    />
+  );
+  return Platform.OS === 'android' ? (
+    <NativeTouchForwarder>{slider}</NativeTouchForwarder>
+  ) : (
+    slider
+  );
+};
 
 const styles = StyleSheet.create({
   slider: {height: sizes.touchTarget},

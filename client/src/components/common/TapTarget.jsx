@@ -1,36 +1,53 @@
-import {Touchable} from 'react-native-gesture-handler';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {usePressGesture} from '../../hooks/usePressGesture';
 import {opacities} from '../../theme';
-import TapGestureView from './TapGestureView';
+import {getActivationProps} from './activationProps';
 
 /**
- * The base of every tappable control. Unlike the core `Pressable`, it responds while another
- * finger holds a talk key. It takes `accessibility*` props, because the native `Touchable` does
- * not map their `aria-*` aliases.
+ * The base of every tappable control. It responds while another finger holds a talk key. The core
+ * `Pressable` does not, and on iOS gesture-handler's `Touchable` either ignores that touch
+ * (`exclusive`) or cancels the hold.
  */
 const TapTarget = ({
   role = 'button',
   disabled = false,
   accessibilityState,
+  style,
+  onPress,
+  onLongPress,
   ...props
 }) => {
-  const sharedProps = {
-    accessible: true,
-    role,
-    accessibilityRole: role,
-    accessibilityState: {disabled, ...accessibilityState},
-    disabled,
-    ...props,
-  };
-  // In a browser, `Touchable` reports no presses unless its role is `button`.
-  return role === 'button' ? (
-    <Touchable
-      activeOpacity={opacities.pressed}
-      defaultOpacity={disabled ? opacities.disabled : 1}
-      {...sharedProps}
-    />
-  ) : (
-    <TapGestureView {...sharedProps} />
+  const {gesture, isPressed} = usePressGesture({
+    isEnabled: !disabled,
+    onPress,
+    onLongPress,
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View
+        {...getActivationProps(() => disabled || onPress())}
+        role={role}
+        accessibilityRole={role}
+        accessibilityState={{disabled, ...accessibilityState}}
+        focusable
+        style={[
+          styles.view,
+          style,
+          isPressed && styles.pressed,
+          disabled && styles.disabled,
+        ]}
+        {...props}
+      />
+    </GestureDetector>
   );
 };
+
+const styles = StyleSheet.create({
+  view: {cursor: 'pointer', pointerEvents: 'box-only'},
+  pressed: {opacity: opacities.pressed},
+  disabled: {opacity: opacities.disabled},
+});
 
 export default TapTarget;
