@@ -1,28 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {createFontSize, keyColors, opacities} from '../../theme';
+import {keyColors, opacities} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import Icon from '../common/Icon';
 import {getActivationProps} from '../common/activationProps';
 import SegmentShape from './SegmentShape';
+import {fitSegmentText} from './segmentText';
 
-const MIN_TWO_LINE_WIDTH = 72;
-/** The width of an average capital of Inter Bold, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.72;
-
-// Sizes relative to the width of the text block.
+/** Relative to the width of the text block. */
 const ICON_SIZE_RATIO = 0.25;
-const LABEL_SIZE_RATIO = 0.175;
-const STATUS_SIZE_RATIO = 0.135;
-
-/** Scales the label with the dial, and shrinks it until its longest word fits `width`. */
-const getLabelFontSize = (words, width) => {
-  const characterCount = Math.max(...words.map(word => word.length));
-  const fittingRatio = 1 / (CHARACTER_WIDTH_RATIO * characterCount);
-  return (
-    width *
-    Math.max(STATUS_SIZE_RATIO, Math.min(LABEL_SIZE_RATIO, fittingRatio))
-  );
-};
 
 /**
  * One half of a dial key. The dial's gesture handles its touches; the text block is the element
@@ -42,7 +27,11 @@ const Segment = ({
 }) => {
   const toneColors = keyColors[summary.tone];
   const {width} = shape.labelBounds;
-  const words = panelKey.label.split(' ');
+  const {labelProps, statusProps} = fitSegmentText({
+    label: panelKey.label,
+    status: summary.text,
+    width,
+  });
   const accessibilityProps = onPress
     ? {
         ...getActivationProps(onPress, {label: longPressLabel, onLongPress}),
@@ -72,15 +61,14 @@ const Segment = ({
         <ControlLabel
           variant="heading"
           color={toneColors.label}
-          numberOfLines={
-            words.length > 1 && width >= MIN_TWO_LINE_WIDTH ? 2 : 1
-          }
-          style={[styles.line, createFontSize(getLabelFontSize(words, width))]}>
+          {...labelProps}
+          style={[styles.line, labelProps.style]}>
           {panelKey.label}
         </ControlLabel>
         <ControlLabel
           color={toneColors.status}
-          style={[styles.line, createFontSize(width * STATUS_SIZE_RATIO)]}>
+          {...statusProps}
+          style={[styles.line, statusProps.style]}>
           {/* A no-break space keeps the line's height, so the label does not shift. */}
           {summary.text || '\u00a0'}
         </ControlLabel>

@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.sm,
     left: 0,
-    right: 0,
+    right: -spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
