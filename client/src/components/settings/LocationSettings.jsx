@@ -1,5 +1,6 @@
 import {locationLabelSchema} from '@cuedial/protocol';
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
@@ -20,11 +21,27 @@ const LocationSettings = () => {
   const savedLabel = usePresenceStore(
     state => state.usersById[userId]?.locationLabel ?? '',
   );
-  const {control, formState, handleSubmit, resetField, setError} = useForm({
-    resolver: zodResolver(formSchema),
-    values: {locationLabel: savedLabel},
-    resetOptions: {keepDirtyValues: true},
-  });
+  const {control, formState, handleSubmit, resetField, setError, setValue} =
+    useForm({
+      resolver: zodResolver(formSchema),
+      values: {locationLabel: savedLabel},
+      resetOptions: {keepDirtyValues: true},
+    });
+  const isUnsaved = Boolean(formState.dirtyFields.locationLabel);
+
+  // Every other setting applies without a button, so leaving the screen saves this one too.
+  useEffect(() => {
+    const draft = location.getDraft();
+    if (draft !== null) {
+      setValue('locationLabel', draft, {shouldDirty: true});
+    }
+    return () => {
+      location.submitDraft();
+    };
+  }, [location, setValue]);
+
+  const updateDraft = ({target: {value}}) =>
+    location.setDraft(value.trim() === savedLabel ? null : value);
 
   const saveLabel = async locationLabel => {
     try {
@@ -44,10 +61,13 @@ const LocationSettings = () => {
         <FormField
           control={control}
           name="locationLabel"
+          rules={{onChange: updateDraft}}
           label="Location"
           isLabelHidden
           placeholder="Where are you?"
-          hint="Everyone sees this in Presence."
+          hint={
+            isUnsaved ? 'Not saved yet.' : 'Everyone sees this in Presence.'
+          }
           enterKeyHint="done"
           style={styles.field}
           accessory={
@@ -65,9 +85,7 @@ const LocationSettings = () => {
         <Button
           label="Save"
           accessibilityLabel="Save location"
-          variant={
-            formState.dirtyFields.locationLabel ? 'primary' : 'secondary'
-          }
+          variant={isUnsaved ? 'primary' : 'secondary'}
           disabled={formState.isSubmitting}
           onPress={submitLabel}
         />
