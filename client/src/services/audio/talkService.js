@@ -59,6 +59,7 @@ export const createTalkService = ({
   notices,
 }) => {
   let subscriptions = [];
+  let hideClosureNotice = null;
 
   const dispatchAction = action => {
     const context = getTalkContext();
@@ -70,6 +71,9 @@ export const createTalkService = ({
       isSafetyClosure: action.type === 'closeAll' || !context.isAvailable,
     });
     useTalkStore.setState(state, true);
+    if (state.openKeyIds.length > 0) {
+      hideClosureNotice?.();
+    }
   };
 
   const stopTalk = () => dispatchAction({type: 'closeAll'});
@@ -80,7 +84,7 @@ export const createTalkService = ({
     stopTalk();
     if (wasLive) {
       platform.vibrate(CLOSURE_VIBRATION_MS);
-      notices.showNotice({
+      hideClosureNotice = notices.showNotice({
         title: 'Microphone closed',
         detail: reason,
         tone: 'warning',

@@ -111,6 +111,18 @@ test.each([
   },
 );
 
+test('the closure notice is hidden when the microphone opens again', () => {
+  const hideNotice = jest.fn();
+  harness.notices.showNotice.mockReturnValue(hideNotice);
+  talk.toggleControl('PROD');
+  talk.closeForSafety(ClosureReason.ADMINISTRATOR);
+  expect(hideNotice).not.toHaveBeenCalled();
+
+  talk.pressControl('PROD');
+
+  expect(hideNotice).toHaveBeenCalled();
+});
+
 test('the Stop button closes talk without a release tail or a notice', () => {
   talk.toggleControl('PROD');
   talk.stopTalk();
