@@ -78,7 +78,7 @@ export const renderPanelScreen = (
     talk: createMocks('releaseHolds', 'toggleControl', 'resumeVox'),
     panel: createMocks('focusKey', 'setLayout', 'refreshPanel'),
     meters: createMocks('observeLevels'),
-    calls: createMocks('registerKeyDisplay'),
+    calls: createMocks('registerKeyDisplay', 'sendCall'),
     audioRoute: createMocks('selectRoute'),
   };
 

@@ -81,6 +81,9 @@ const createSummary = (tone, text) => ({tone, text});
 
 const describeIdleKey = status => {
   const {kind} = status;
+  if (!status.canTalk && !status.hasListenControls && !status.isAlwaysHeard) {
+    return 'No audio';
+  }
   if (kind === 'program') {
     return status.isBlockedByFeedLimit
       ? `Off · ${LIMITS.maxProgramFeedsHeard} feeds at most`

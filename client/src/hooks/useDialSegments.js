@@ -12,11 +12,14 @@ export const useDialSegments = ({dial, panel, keys, onSelectKey}) => {
 
   return useMemo(() => {
     const getHandlers = (half, key) => {
-      const {canTalk, hasListenControls} = getKeyTraits(key, panel);
+      const {canTalk, canCall, hasListenControls} = getKeyTraits(key, panel);
       if (half === DialHalf.TALK) {
         return (
-          canTalk && {
-            onPress: () => panelService.toggleArmed(key.id),
+          canCall && {
+            onPress: () =>
+              canTalk
+                ? panelService.toggleArmed(key.id)
+                : calls.showCallHint(key),
             onLongPress: () => calls.sendCall(key.id),
           }
         );

@@ -1,5 +1,6 @@
 import {REPLY_KEY_ID} from '@cuedial/protocol';
 import {usePanelStore} from '../stores/panelStore';
+import {usePresenceStore} from '../stores/presenceStore';
 import {useTalkStore} from '../stores/talkStore';
 import {useTalkBlocker} from './useTalkBlocker';
 import {useUserNames} from './useUserNames';
@@ -14,11 +15,16 @@ export const useReplyStatus = () => {
   const tally = usePanelStore(state => state.tallyByKeyId[REPLY_KEY_ID]);
   const targetName = useUserNames(targetUserId ? [targetUserId] : []);
   const talkerNames = useUserNames(tally?.talkerIds);
+  const isTargetOnline = usePresenceStore(
+    ({usersById}) => usersById[targetUserId]?.online,
+  );
   const blocker = useTalkBlocker();
+  const unavailableReason =
+    blocker ?? (targetName ? null : 'No one to reply to yet');
   return {
     isOpen,
-    unavailableReason:
-      blocker ?? (targetName ? null : 'No one to reply to yet'),
+    unavailableReason,
+    isTargetOffline: unavailableReason === null && !isTargetOnline,
     targetName,
     talkerNames,
     talkerCount: tally?.talkerIds.length ?? 0,

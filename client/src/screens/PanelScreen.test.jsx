@@ -142,6 +142,21 @@ describe('key status', () => {
     expect(getTileText('E', 'Off · 4 feeds at most')).toBeOnTheScreen();
   });
 
+  test('a key with neither talk nor listen says so', () => {
+    renderPanelScreen([createKey('PROD', {canTalk: false, canListen: false})]);
+
+    expect(getTileText('PROD', 'No audio')).toBeOnTheScreen();
+  });
+
+  test('a talk-only key has no meter', () => {
+    LevelMeter.mockClear();
+
+    renderPanelScreen([createKey('PROD', {canListen: false})]);
+
+    expect(screen.getByLabelText('Talk PROD')).toBeOnTheScreen();
+    expect(LevelMeter).not.toHaveBeenCalled();
+  });
+
   test('a page button reports the keys of its page', () => {
     renderPanelScreen(FULL_PANEL_KEYS.slice(0, 8), {layout: 'dial'});
 
@@ -198,6 +213,26 @@ test('the IFB view shows the talker, the ducking and the reply target', () => {
   expect(screen.getByText('Reply to Producer')).toBeOnTheScreen();
 });
 
+test('Reply and the LIVE bar say when the reply target is offline', () => {
+  renderPanelScreen([createProgramKey('PGM')], {role: 'talent'});
+  act(() => usePanelStore.setState({replyUserId: 'producer'}));
+  expect(screen.getByText('Hold to talk')).toBeOnTheScreen();
+
+  setOnline('producer', false);
+  holdKey(REPLY_KEY_ID);
+
+  expect(screen.getByText('Producer is offline')).toBeOnTheScreen();
+  expect(screen.getByText('Producer (offline)')).toBeOnTheScreen();
+});
+
+test('the IFB view reports no missing signal while disconnected', () => {
+  renderPanelScreen([createProgramKey('PGM')], {role: 'talent'});
+
+  act(() => useSessionStore.setState({isSocketConnected: false}));
+
+  expect(screen.queryByText('No signal')).toBeNull();
+});
+
 test('VoiceOver and TalkBack activations toggle a talk key', () => {
   const {talk} = renderPanelScreen([createKey('PROD')]);
   const button = screen.getByLabelText('Talk PROD');
@@ -209,6 +244,23 @@ test('VoiceOver and TalkBack activations toggle a talk key', () => {
 
   expect(talk.toggleControl.mock.calls).toEqual([['PROD'], ['PROD']]);
 });
+
+test.each(['grid', 'dial'])(
+  'a listen-only key sends a call on the %s, and a program key cannot',
+  layout => {
+    const {calls} = renderPanelScreen(
+      [createKey('PROD', {canTalk: false}), createProgramKey('PGM')],
+      {layout},
+    );
+
+    fireEvent(screen.getByLabelText('Call PROD'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'longpress'},
+    });
+
+    expect(calls.sendCall.mock.calls).toEqual([['PROD']]);
+    expect(screen.queryByLabelText('Call PGM')).toBeNull();
+  },
+);
 
 test('only the paused VOX chip resumes VOX', () => {
   const {talk} = renderPanelScreen([createKey('PROD')]);
@@ -222,10 +274,21 @@ test('only the paused VOX chip resumes VOX', () => {
   expect(screen.getByLabelText('VOX on')).toBeOnTheScreen();
 });
 
-test('a tap on a notice that covers the VOX chip only dismisses the notice', () => {
+test('one tap resumes VOX while a notice covers the header', () => {
   const {talk} = renderPanelScreen([createKey('PROD')]);
   act(() => updateSettings({vadEnabled: true}));
   act(() => Toast.show({type: 'warning', text1: 'Microphone closed'}));
+
+  fireEvent.press(screen.getByLabelText('VOX paused'));
+
+  expect(talk.resumeVox).toHaveBeenCalledTimes(1);
+});
+
+test('a tap on a notice below the LIVE bar dismisses it and leaves VOX paused', () => {
+  const {talk} = renderPanelScreen([createKey('PROD')]);
+  act(() => updateSettings({vadEnabled: true}));
+  holdKey('PROD');
+  act(() => Toast.show({type: 'warning', text1: 'Producer is calling'}));
   expect(screen.getByTestId('notice')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByLabelText('VOX paused'));

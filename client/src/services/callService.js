@@ -81,6 +81,13 @@ export const createCallService = ({platform, realtime, notices}) => {
       }
     },
 
+    /** Responds to a tap on a control of `key` that only takes a long press. */
+    showCallHint: key =>
+      notices.showNotice({
+        title: `Press and hold to call ${key.label}`,
+        tone: 'info',
+      }),
+
     /**
      * Declares that keys are on screen until the returned function is called. A call needs no
      * notice if `isKeyVisible(keyId)` holds for a key that it flashes.

@@ -40,7 +40,7 @@ const TalkSegment = ({segment, panel, isPressed}) => {
         isCalling && !isFlashLit && !status.isOpen ? colors.button : undefined
       }
       stroke={isFlashLit ? colors.amber : focusStroke}
-      label={`Arm ${panelKey.label}`}
+      label={`${status.canTalk ? 'Arm' : 'Call'} ${panelKey.label}`}
       longPressLabel="Send a call"
       isOn={status.isArmed}
       isPressed={isPressed}

@@ -1,9 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useHeaderAlert} from '../../hooks/useHeaderAlert';
+import {useHeaderOverlay} from '../../hooks/useHeaderOverlay';
 import {useSessionStore} from '../../stores/sessionStore';
-import {useTalkStore} from '../../stores/talkStore';
 import {colors, sizes, spacing} from '../../theme';
 import ControlLabel from '../common/ControlLabel';
 import IconButton from '../common/IconButton';
@@ -20,9 +19,7 @@ const Header = ({title, subtitle, onBack}) => {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const serverName = useSessionStore(session => session.serverProfile?.name);
-  const isLive = useTalkStore(state => state.openKeyIds.length > 0);
-  const alert = useHeaderAlert();
-  const isCovered = isLive || alert !== null;
+  const {isLive, alert, isCovered} = useHeaderOverlay();
   // No tab identifies a nested screen, so its title stays visible.
   const nestedTitle = onBack && `Viewing ${title}`;
 

@@ -14,9 +14,10 @@ const LiveBar = ({screenTitle}) => {
   const {talk} = useServices();
   const panel = usePanelStore(state => state.panel);
   const openKeyIds = useTalkStore(state => state.openKeyIds);
-  const {targetName} = useReplyStatus();
+  const {targetName, isTargetOffline} = useReplyStatus();
+  const replyLabel = isTargetOffline ? `${targetName} (offline)` : targetName;
   const labels = openKeyIds.map(keyId =>
-    keyId === REPLY_KEY_ID ? targetName : findKey(panel, keyId)?.label,
+    keyId === REPLY_KEY_ID ? replyLabel : findKey(panel, keyId)?.label,
   );
 
   return (

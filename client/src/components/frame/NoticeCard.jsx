@@ -41,8 +41,7 @@ const NoticeCard = ({tone, title, detail}) => {
 
 const styles = StyleSheet.create({
   card: {
-    width: '95%',
-    maxWidth: 420,
+    width: '100%',
     minHeight: sizes.touchTarget + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',

@@ -32,7 +32,9 @@ const KeyTile = ({panelKey, panel, shouldAcceptTouch}) => {
       {status.canTalk && (
         <ArmButton panelKey={panelKey} isArmed={status.isArmed} />
       )}
-      <KeyMeter keyIds={[panelKey.id]} segmentCount={METER_SEGMENT_COUNT} />
+      {(status.hasListenControls || status.isAlwaysHeard) && (
+        <KeyMeter keyIds={[panelKey.id]} segmentCount={METER_SEGMENT_COUNT} />
+      )}
       <View style={[styles.buttons, !status.hasListenControls && styles.last]}>
         {status.canTalk && (
           <TalkButton

@@ -17,7 +17,7 @@ const CALL_ACTIONS = [{name: 'longpress', label: 'Send a call'}];
 
 /** The label and status line of a tile. A long press sends a call. */
 const TileHeading = ({panelKey, status}) => {
-  const {calls, notices} = useServices();
+  const {calls} = useServices();
   const {tone, text} = summarizeTile(status);
   const {isCompact} = useFormFactor();
   const isLabelLong =
@@ -65,12 +65,7 @@ const TileHeading = ({panelKey, status}) => {
       style={styles.heading}
       onAccessibilityAction={sendCall}
       onLongPress={sendCall}
-      onPress={() =>
-        notices.showNotice({
-          title: `Press and hold to call ${panelKey.label}`,
-          tone: 'info',
-        })
-      }>
+      onPress={() => calls.showCallHint(panelKey)}>
       {content}
     </TapTarget>
   );

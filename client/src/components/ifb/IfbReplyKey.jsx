@@ -6,9 +6,12 @@ import TalkControl from '../panel/TalkControl';
 import CardMessage from './CardMessage';
 
 const IfbReplyKey = () => {
-  const {isOpen, targetName, unavailableReason} = useReplyStatus();
+  const {isOpen, isTargetOffline, targetName, unavailableReason} =
+    useReplyStatus();
   const isDisabled = unavailableReason !== null;
   const action = isOpen ? 'LIVE' : 'Reply';
+  const hint = isOpen ? 'Release to stop' : 'Hold to talk';
+  const idleDetailColor = isTargetOffline ? colors.amber : colors.secondaryText;
 
   return (
     <TalkControl
@@ -27,10 +30,12 @@ const IfbReplyKey = () => {
         icon={isDisabled ? 'microphone-off' : 'microphone'}
         title={targetName ? `${action} to ${targetName}` : action}
         detail={
-          unavailableReason ?? (isOpen ? 'Release to stop' : 'Hold to talk')
+          isTargetOffline
+            ? `${targetName} is offline`
+            : (unavailableReason ?? hint)
         }
         titleColor={isDisabled ? colors.secondaryText : colors.text}
-        detailColor={isOpen ? colors.text : colors.secondaryText}
+        detailColor={isOpen ? colors.text : idleDetailColor}
       />
     </TalkControl>
   );

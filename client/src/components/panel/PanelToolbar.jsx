@@ -1,6 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {getAvailableLayouts} from '../../domain/panelLayout';
+import {useFormFactor} from '../../hooks/useFormFactor';
 import {useViewSize} from '../../hooks/useViewSize';
+import {useAudioStore} from '../../stores/audioStore';
 import {spacing} from '../../theme';
 import LayoutSwitch from './LayoutSwitch';
 import MicrophoneAccessCard from './MicrophoneAccessCard';
@@ -14,18 +16,25 @@ const MIN_FULL_CHIPS_WIDTH = 228;
 const PanelToolbar = ({panel, hasReplyKey}) => {
   const [chipsSize, handleChipsLayout] = useViewSize();
   const isCompact = chipsSize?.width < MIN_FULL_CHIPS_WIDTH;
+  const isDenied = useAudioStore(audio => audio.hasMicrophoneAccess === false);
+  // A small phone has no height for another row, and VOX cannot work without the microphone.
+  const isAccessCardInline = useFormFactor().isCompact && isDenied;
 
   return (
     <View style={styles.toolbar}>
       <View style={[styles.row, styles.wrapping]}>
         <View style={[styles.row, styles.chips]} onLayout={handleChipsLayout}>
           <RouteChip isCompact={isCompact} />
-          <VoxChip isCompact={isCompact} />
+          {isAccessCardInline ? (
+            <MicrophoneAccessCard isCompact />
+          ) : (
+            <VoxChip isCompact={isCompact} />
+          )}
         </View>
         {getAvailableLayouts(panel).length > 1 && <LayoutSwitch />}
         {hasReplyKey && <ReplyKey />}
       </View>
-      <MicrophoneAccessCard />
+      {isDenied && !isAccessCardInline && <MicrophoneAccessCard />}
     </View>
   );
 };

@@ -27,7 +27,7 @@ const TalkControl = ({
   const showUnavailableNotice = useCallback(() => {
     if (unavailableReason) {
       notices.showNotice({
-        title: 'Nobody can hear you',
+        title: 'Talk did not start',
         detail: unavailableReason,
         tone: 'warning',
       });

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useFormFactor} from '../../hooks/useFormFactor';
+import {useHeaderOverlay} from '../../hooks/useHeaderOverlay';
 import {useServices} from '../../hooks/useServices';
 import {openTab} from '../../navigation/openTab';
 import {Route} from '../../navigation/routes';
@@ -13,13 +14,14 @@ const VoxChip = ({isCompact}) => {
   const navigation = useNavigation();
   const {talk} = useServices();
   const {isTablet} = useFormFactor();
+  const {isCovered: isHeaderCovered} = useHeaderOverlay();
   const isEnabled = useSettingsStore(settings => settings.vadEnabled);
   const isSuspended = useTalkStore(state => state.isVoxSuspended);
 
-  // On a phone a notice covers this chip and lets touches through. A tap that is meant for the
-  // notice must not open the microphone.
+  // On a phone, a notice below the LIVE bar or a banner covers this chip and lets touches through.
+  // A tap that is meant for the notice must not resume VOX.
   const resumeUnlessCovered = () => {
-    if (isTablet || !dismissNotice()) {
+    if (isTablet || !isHeaderCovered || !dismissNotice()) {
       talk.resumeVox();
     }
   };
