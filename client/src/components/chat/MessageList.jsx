@@ -73,7 +73,7 @@ const MessageList = ({thread}) => {
           <StateMessage
             icon="message-text-outline"
             title="No messages"
-            detail="Write the first one below."
+            detail={loadError ? undefined : 'Write the first one below.'}
           />
         ) : (
           (errorState ?? <StateMessage isLoading title="Loading messages" />)

@@ -6,7 +6,10 @@ import {useSettingsStore} from '../../stores/settingsStore';
 export const useArmedKeysHint = () => {
   const panel = usePanelStore(state => state.panel);
   return useSettingsStore(settings => {
-    const armedKeys = panel ? getArmedKeys(settings, panel) : [];
+    if (!panel?.keys.some(key => key.canTalk)) {
+      return 'Needs a talk key. Ask your administrator.';
+    }
+    const armedKeys = getArmedKeys(settings, panel);
     return armedKeys.length > 0
       ? `Talks to armed keys: ${armedKeys.map(key => key.label).join(', ')}`
       : 'Arm a key on the panel to use it.';
