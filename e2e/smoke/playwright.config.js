@@ -9,5 +9,5 @@ export default defineConfig(baseConfig, {
   workers: 1,
   timeout: 180_000,
   expect: {timeout: 60_000},
-  use: {viewport: {width: 1440, height: 930}, permissions: ['microphone']},
+  use: {viewport: {width: 1440, height: 930}},
 });

@@ -89,6 +89,9 @@ for (const isSilent of [false, true]) {
       ),
     ]);
     expect(requestOutcome).toBe(isSilent ? 'timeout' : 'error');
+    await expect(
+      expectSilence(listener, TALKER_HZ, {timeoutMs: 1200}),
+    ).rejects.toThrow('live media connection');
 
     await listener.standIns.setNetwork(true);
     await listener.waitUntilOnline();

@@ -2,7 +2,7 @@ import {median} from 'simple-statistics';
 
 /** Test tones are at -20 dBFS; a ducked program at a low level is still above this. */
 const AUDIBLE_DB = -50;
-export const SILENT_DB = -60;
+const SILENT_DB = -60;
 
 const TIMEOUT_MS = 20_000;
 const STEADY_RANGE_DB = 0.4;
@@ -14,9 +14,9 @@ const STEADY_RANGE_DB = 0.4;
 const waitForLevels = async (
   listener,
   frequencyHz,
-  {description, runLength, isExpectedRun},
+  {description, runLength, isExpectedRun, timeoutMs = TIMEOUT_MS},
 ) => {
-  const deadline = Date.now() + TIMEOUT_MS;
+  const deadline = Date.now() + timeoutMs;
   const levelsDb = [];
   while (Date.now() < deadline) {
     levelsDb.push(await listener.measureToneDb(frequencyHz));
@@ -27,7 +27,7 @@ const waitForLevels = async (
   }
   const lastLevels = levelsDb.slice(-8).map(levelDb => levelDb.toFixed(1));
   throw new Error(
-    `Expected ${description} at ${frequencyHz} Hz within ${TIMEOUT_MS} ms; ` +
+    `Expected ${description} at ${frequencyHz} Hz within ${timeoutMs} ms; ` +
       `the last levels were ${lastLevels.join(', ')} dBFS`,
   );
 };
@@ -44,19 +44,19 @@ export const expectTone = async (listener, frequencyHz) => {
 /**
  * Waits until `listener` has not heard the tone for 600 ms of audio during which packets from the
  * relay kept arriving, so that a stalled connection does not count as silence.
- * @param {{isDisconnected?: boolean}} [options] Set `isDisconnected` for a listener that is meant
- *   to have no media connection, such as one that is offline or signed out.
+ * Set `isDisconnected` for a listener that is meant to be offline or signed out.
  */
 export const expectSilence = async (
   listener,
   frequencyHz,
-  {isDisconnected = false} = {},
+  {isDisconnected = false, timeoutMs} = {},
 ) => {
   let initialPacketCount = await listener.media.getReceivedPacketCount();
   await waitForLevels(listener, frequencyHz, {
     description: isDisconnected
       ? 'silence'
       : 'silence on a live media connection',
+    timeoutMs,
     runLength: 3,
     isExpectedRun: async run => {
       const packetCount = await listener.media.getReceivedPacketCount();

@@ -2,6 +2,7 @@ import which from 'which';
 
 /** Playwright passes the flags that disable background networking, sync and updates. */
 const MEDIA_FLAGS = [
+  // Grants microphone access, which also keeps Chromium from sending multicast DNS.
   '--use-fake-ui-for-media-stream',
   '--use-fake-device-for-media-stream',
   '--allow-loopback-in-peer-connection',

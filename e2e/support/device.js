@@ -25,28 +25,23 @@ const countReceivedPackets = async () => {
   return transport?.packetsReceived ?? 0;
 };
 
-/**
- * Opens the app on a simulated phone with its own storage. With `account`
- * (`{serverUrl, username, password}`) it is signed in; see `waitUntilOnline`.
- */
+/** Opens the app on a simulated phone with its own storage, signed in if `user` is given. */
 export const launchDevice = async ({
   browser,
   previewUrl,
-  account,
+  serverUrl,
+  user,
   frequencyHz = null,
-  viewport = PHONE_VIEWPORT,
-  deviceScaleFactor = 1,
   hasMicrophoneAccess = true,
   headset = null,
   mediaPort,
+  ...contextOptions
 }) => {
   const context = await browser.newContext({
     baseURL: previewUrl,
-    viewport,
-    deviceScaleFactor,
+    viewport: PHONE_VIEWPORT,
     hasTouch: true,
-    // Without this permission Chromium announces its candidates over multicast DNS.
-    permissions: ['microphone'],
+    ...contextOptions,
   });
   const page = await context.newPage();
   const pageErrors = [];
@@ -56,7 +51,11 @@ export const launchDevice = async ({
   }
   await page.goto(
     buildDevicePath('test', {
-      account,
+      account: user && {
+        serverUrl,
+        username: user.username,
+        password: user.password,
+      },
       hardware: {toneFrequencyHz: frequencyHz, hasMicrophoneAccess, headset},
     }),
   );

@@ -5,7 +5,10 @@ import {startToneFeed} from '@cuedial/server/testing/toneFeed.js';
 import {test as baseTest, expect} from '@playwright/test';
 import {launchDevice} from './device.js';
 
-/** Provides `createResource` to the test, then closes and returns everything it created. */
+const closeResources = resources =>
+  Promise.all(resources.map(resource => resource.close()));
+
+/** Provides `createResource` to the test, then closes everything it created. */
 const provideFactory = async (provide, createResource) => {
   const resources = [];
   await provide(async (...parameters) => {
@@ -13,8 +16,7 @@ const provideFactory = async (provide, createResource) => {
     resources.push(resource);
     return resource;
   });
-  await Promise.all(resources.map(resource => resource.close()));
-  return resources;
+  await closeResources(resources);
 };
 
 export const test = baseTest.extend({
@@ -30,32 +32,29 @@ export const test = baseTest.extend({
   createShow: ({server}, provide) =>
     provide(description => createShow(server.adminApi, description)),
 
-  /** Fails the test if any of its pages had an uncaught error. */
-  launchDevice: async ({browser}, provide) => {
-    const devices = await provideFactory(provide, options =>
-      launchDevice({browser, previewUrl: process.env.PREVIEW_URL, ...options}),
-    );
+  /** A fresh install without `user`; otherwise online. An uncaught page error fails the test. */
+  openDevice: async ({browser, server}, provide) => {
+    const devices = [];
+    await provide(async (user, options) => {
+      const device = await launchDevice({
+        browser,
+        previewUrl: process.env.PREVIEW_URL,
+        serverUrl: server.url,
+        user,
+        ...options,
+      });
+      devices.push(device);
+      if (user) {
+        await device.waitUntilOnline();
+      }
+      return device;
+    });
+    await closeResources(devices);
     expect(
       devices.flatMap(device => device.pageErrors),
       'uncaught page errors',
     ).toEqual([]);
   },
-
-  /** A fresh install without `user`; otherwise signed in and online. */
-  openDevice: ({server, launchDevice: launch}, provide) =>
-    provideFactory(
-      provide,
-      async (user, {serverUrl = server.url, ...options} = {}) => {
-        if (!user) {
-          return launch(options);
-        }
-        const {username, password} = user;
-        const account = {serverUrl, username, password};
-        const device = await launch({...options, account});
-        await device.waitUntilOnline();
-        return device;
-      },
-    ),
 
   connectPeer: ({server}, provide) =>
     provideFactory(provide, (user, options) =>
