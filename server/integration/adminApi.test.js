@@ -64,6 +64,21 @@ test('a channel update changes only the fields that it sends, and never the kind
   await adminApi.delete(path);
 });
 
+test('a record can be sent back as it was received, and a misspelt field is refused', async () => {
+  const {password, ...user} = await createTestUser(adminApi);
+  const channel = await adminApi.post('/admin/channels', {name: randomUUID()});
+  for (const [path, record] of [
+    [`/admin/users/${user.id}`, {...user, disabled: true}],
+    [`/admin/channels/${channel.id}`, {...channel, name: 'STAGE'}],
+  ]) {
+    assert.deepEqual(await adminApi.patch(path, record), record);
+    await assert.rejects(adminApi.patch(path, {passwrod: password}), {
+      status: 400,
+      message: /passwrod/,
+    });
+  }
+});
+
 test('a settings update changes only the fields that it sends, and names the server', async () => {
   assert.deepEqual(await adminApi.get('/admin/settings'), {
     name: 'Cuedial',

@@ -5,10 +5,11 @@ import {
   duckDbSchema,
   idSchema,
   limitText,
+  normalizeText,
   timestampSchema,
 } from './primitives.js';
 
-export const roleSchema = z.enum(['crew', 'talent', 'admin']);
+const roleSchema = z.enum(['crew', 'talent', 'admin']);
 
 export const usernameSchema = createNameSchema(
   'Username',
@@ -17,7 +18,7 @@ export const usernameSchema = createNameSchema(
 
 const createPasswordSchema = (minLength, error) =>
   limitText(
-    z.string({error}).normalize().min(minLength),
+    z.string({error}).overwrite(normalizeText).min(minLength),
     'Password',
     LIMITS.maxPasswordLength,
   );
@@ -43,7 +44,7 @@ export const userSummarySchema = z.object({
   role: roleSchema,
 });
 
-export const userSchema = userSummarySchema.extend({
+const userSchema = userSummarySchema.extend({
   username: z.string(),
   disabled: z.boolean(),
 });
@@ -78,4 +79,9 @@ export const userCreateSchema = userFieldsSchema.extend({
   duckDb: duckDbSchema.nullable().default(null),
 });
 
-export const userUpdateSchema = userFieldsSchema.partial().strict();
+/** Read-only fields are ignored, so that a user can be sent back as received. */
+export const userUpdateSchema = managedUserSchema
+  .extend(userFieldsSchema.shape)
+  .partial()
+  .strict()
+  .transform(({id, locationLabel, lastSeenAt, keyCount, ...fields}) => fields);

@@ -24,7 +24,8 @@ export const channelCreateSchema = z.object({
   recording: z.boolean().default(false),
 });
 
-/** `kind` is fixed at creation, because the type of every key on the channel depends on it. */
-export const channelUpdateSchema = z
-  .strictObject({name: channelNameSchema, recording: z.boolean()})
-  .partial();
+/** Only `name` and `recording` can change, but a channel can be sent back as received. */
+export const channelUpdateSchema = managedChannelSchema
+  .extend({name: channelNameSchema})
+  .partial()
+  .strict();

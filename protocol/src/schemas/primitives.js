@@ -9,6 +9,13 @@ const isStorableCharacter = character => {
   return codePoint !== 0 && (codePoint < 0xd800 || codePoint > 0xdfff);
 };
 
+// Normalization takes quadratic time on combining marks. Longer text exceeds every length limit.
+const MAX_NORMALIZED_LENGTH = 4096;
+
+/** Returns `text` in NFC, so that it is equal however a keyboard composes its characters. */
+export const normalizeText = text =>
+  text.length > MAX_NORMALIZED_LENGTH ? text : text.normalize();
+
 /** Adds a length limit in code points to `schema`. `label` names the field in error messages. */
 export const limitText = (schema, label, maxLength) =>
   schema
@@ -24,7 +31,7 @@ export const limitText = (schema, label, maxLength) =>
 export const createNameSchema = (label, maxLength = LIMITS.maxNameLength) => {
   const error = `${label} is required`;
   return limitText(
-    z.string({error}).trim().normalize().min(1, {error}),
+    z.string({error}).trim().overwrite(normalizeText).min(1, {error}),
     label,
     maxLength,
   );

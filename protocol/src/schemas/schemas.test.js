@@ -66,3 +66,20 @@ test('a key whose targets do not fit its type names the field at fault', () => {
     );
   }
 });
+
+test('an oversized name or password is refused without being normalized', context => {
+  const {mock} = context.mock.method(String.prototype, 'normalize');
+  const text = '\u0301\u0316'.repeat(5000);
+  const {error} = loginRequestSchema.safeParse({
+    username: text,
+    password: text,
+  });
+  assert.deepEqual(
+    error.issues.map(issue => issue.message),
+    [
+      'Username can have at most 64 characters',
+      'Password can have at most 256 characters',
+    ],
+  );
+  assert.equal(mock.callCount(), 0);
+});

@@ -48,7 +48,15 @@ export function createChannelService({pool, runChange}) {
     runChange(async change => {
       const {database, queueEvent} = change;
       const previousChannel = await requireChannel(database, channelId);
-      const {name, recording} = {...previousChannel, ...fields};
+      const {name, kind, recording} = {...previousChannel, ...fields};
+      // The type of every key on the channel depends on its kind.
+      if (kind !== previousChannel.kind) {
+        throw new ProtocolError(
+          ErrorCode.INVALID_REQUEST,
+          'The kind of a channel cannot be changed',
+          {field: 'kind'},
+        );
+      }
       if (
         name === previousChannel.name &&
         recording === previousChannel.recording
