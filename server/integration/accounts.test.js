@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
+import pg from 'pg';
 import {
   createApiClient,
   createSignedInClient,
@@ -9,6 +10,7 @@ import {
 import {createTestUser} from '../testing/show.js';
 import {queryDatabase} from '../testing/testDatabase.js';
 import {startTestServer} from '../testing/testServer.js';
+import {waitUntil} from '../testing/waitUntil.js';
 
 let server;
 
@@ -209,11 +211,27 @@ test('a password reset ends every session, including those that sign in during i
   await fetchPanel(await signIn(server.url, {...user, password}));
 });
 
-test("a deleted user's device learns why its session ended", async () => {
+test('deleting a user ends every session, including one that signs in during the deletion', async context => {
   const user = await createUser();
   const session = await signIn(server.url, user);
-  await server.adminApi.delete(`/admin/users/${user.id}`);
+  const lockHolder = new pg.Client(server.databaseUrl);
+  await lockHolder.connect();
+  context.after(() => lockHolder.end());
+  await lockHolder.query('BEGIN; SELECT FROM users FOR KEY SHARE');
+
+  const deletion = server.adminApi.delete(`/admin/users/${user.id}`);
+  await waitUntil(async () => {
+    const {rowCount} = await lockHolder.query(
+      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+    );
+    return rowCount > 0;
+  });
+  const concurrentSession = await signIn(server.url, user);
+  await lockHolder.query('COMMIT');
+  await deletion;
+
   await assertRevoked(session, 'deleted');
+  await assertRevoked(concurrentSession, 'deleted');
 });
 
 test('claiming an app session revokes earlier app sessions only', async () => {

@@ -103,6 +103,11 @@ export async function updateLastSeen(database, userId, lastSeenAt) {
   );
 }
 
+/** Waits for the user's sign-ins in progress, and blocks later ones until the transaction ends. */
+export async function lockUser(database, userId) {
+  await database.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
+}
+
 export async function deleteUser(database, userId) {
   await database.query('DELETE FROM users WHERE id = $1', [userId]);
 }

@@ -94,6 +94,7 @@ async function removeUser(change, userId) {
     database,
     userId,
   );
+  await userRepository.lockUser(database, userId);
   await revokeSessions(change, {userId}, SessionRevokedReason.DELETED);
   await userRepository.deleteUser(database, userId);
   await assertAdministratorRemains(database, user);
