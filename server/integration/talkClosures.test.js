@@ -206,6 +206,8 @@ test('after a relay restart the listen sets are intact and talk stays closed', a
     (await talker.waitForEvent('talk:revoked')).reason,
     'media_lost',
   );
+  // This start stands for one that was in transit when the server sent media:closed.
+  await talker.startTalk('PROD');
   await waitUntil(relay.isHealthy);
   await Promise.all(clients.map(client => client.connectMedia()));
   await control.startTalk('CAM');

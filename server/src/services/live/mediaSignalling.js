@@ -9,6 +9,12 @@ import {
 /** How long talk may stay open on an uplink that had no signal when the talk started. */
 const SIGNAL_TIMEOUT_MS = 2000;
 
+const createPeer = () => ({
+  id: randomUUID(),
+  hasSignal: false,
+  signalTimer: null,
+});
+
 /** Negotiates each connection's peer in the relay, and ends talk when that peer fails. */
 export const createMediaSignalling = ({relay, talk, publisher}) => {
   const connectionsByPeerId = new Map();
@@ -36,6 +42,8 @@ export const createMediaSignalling = ({relay, talk, publisher}) => {
     const connection = connectionsByPeerId.get(peerId);
     if (connection) {
       closePeer(connection);
+      // A peer that never connects revokes the talk of a `talk:start` that is still in transit.
+      connection.peer = createPeer();
       connection.emit(ServerEvent.MEDIA_CLOSED, {});
     }
   };
@@ -47,7 +55,7 @@ export const createMediaSignalling = ({relay, talk, publisher}) => {
     /** Replaces the connection's peer, and returns the relay's offer. */
     async connectMedia(connection) {
       closePeer(connection);
-      const peer = {id: randomUUID(), hasSignal: false, signalTimer: null};
+      const peer = createPeer();
       connection.peer = peer;
       const sdp = await relay.createPeer(peer.id);
       if (connection.peer !== peer) {
