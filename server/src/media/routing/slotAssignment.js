@@ -1,11 +1,10 @@
 import {SLOT_COUNT, SlotKind} from '@cuedial/protocol';
-import {labelIdleSlots} from './slotPrediction.js';
 import {
+  getReservedCount,
   isIdle,
   isIfb,
   isInReleaseTail,
   listReservedSlots,
-  RESERVED_IFB_SLOT_COUNT,
 } from './slots.js';
 
 const KINDS_BY_PRIORITY = Object.values(SlotKind);
@@ -65,21 +64,17 @@ const chooseSlot = (candidates, source, now) => {
 
 /**
  * Returns a listener's next slots. A source keeps its slot for as long as it is heard. RTP can
- * reach the client before `media:slots`, so a new source gets a slot that already has its label,
- * and free slots are labelled in advance.
+ * reach the client before `media:slots`, so a new source gets a slot that already has its label.
+ * `labelIdleSlots` must then label the free slots of the result in advance.
  *
  * @param previousSlots The result of `createSlots` or of the previous call; not modified.
  * @param demand The routing graph's `getSlotDemand` result.
  * @param {number} now Monotonic time in milliseconds.
  */
-export const assignSlots = (
-  previousSlots,
-  {sources, expectedLabels, isTalent},
-  now,
-) => {
-  const reservedCount = isTalent ? RESERVED_IFB_SLOT_COUNT : 0;
+export const assignSlots = (previousSlots, demand, now) => {
+  const reservedCount = getReservedCount(demand);
   const pendingSourcesById = new Map(
-    selectSources(previousSlots, sources, reservedCount).map(source => [
+    selectSources(previousSlots, demand.sources, reservedCount).map(source => [
       source.sourceId,
       source,
     ]),
@@ -106,7 +101,5 @@ export const assignSlots = (
     const slot = chooseSlot(candidates, source, now);
     slots[slot.index] = {...slot, ...source, lastSourceId: source.sourceId};
   }
-
-  labelIdleSlots(slots, {expectedLabels, reservedCount}, now);
   return slots;
 };

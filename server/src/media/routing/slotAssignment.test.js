@@ -3,6 +3,7 @@ import {test} from 'node:test';
 import {REPLY_KEY_ID, SLOT_COUNT} from '@cuedial/protocol';
 import fc from 'fast-check';
 import {assignSlots} from './slotAssignment.js';
+import {labelIdleSlots} from './slotPrediction.js';
 import {
   createLabel,
   createSlots,
@@ -33,7 +34,9 @@ const createListener = ({keyCount, isTalent = false}) => {
   const setSources = (sources, elapsedMs = 1000) => {
     const previousSlots = slots;
     now += elapsedMs;
-    slots = assignSlots(slots, {sources, expectedLabels, isTalent}, now);
+    const demand = {sources, expectedLabels, isTalent};
+    slots = assignSlots(slots, demand, now);
+    labelIdleSlots(slots, demand, now);
     const findIndex = sourceId =>
       slots.findIndex(slot => slot.sourceId === sourceId);
     return {previousSlots, slots, findIndex, now};

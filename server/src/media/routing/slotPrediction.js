@@ -2,6 +2,7 @@ import {REPLY_KEY_ID, SlotKind} from '@cuedial/protocol';
 import {
   createIdleSlot,
   createLabel,
+  getReservedCount,
   isIdle,
   isIfb,
   isInReleaseTail,
@@ -29,12 +30,12 @@ const predictLabels = (slots, expectedLabels, now) => {
 };
 
 /** Gives each predicted label a free slot of `slots`, in place, relabelling as few as possible. */
-export const labelIdleSlots = (slots, {expectedLabels, reservedCount}, now) => {
+export const labelIdleSlots = (slots, demand, now) => {
   const setLabel = ({index}, label) => {
     slots[index] = createIdleSlot(index, label);
   };
-  const labels = predictLabels(slots, expectedLabels, now);
-  const reservedSlots = listReservedSlots(slots, reservedCount, now);
+  const labels = predictLabels(slots, demand.expectedLabels, now);
+  const reservedSlots = listReservedSlots(slots, getReservedCount(demand), now);
   const spareSlots = slots
     .filter(
       slot =>

@@ -6,6 +6,9 @@ export const RELEASE_TAIL_MS = 250;
 /** Slots that a talent keeps for IFB talk, so that it starts at gain 1 however busy the panel is. */
 export const RESERVED_IFB_SLOT_COUNT = 2;
 
+export const getReservedCount = ({isTalent}) =>
+  isTalent ? RESERVED_IFB_SLOT_COUNT : 0;
+
 /**
  * A label is what the client derives a slot's gain from: the kind of source and the listener's
  * keys that carry it. Equal labels have equal ids.

@@ -1,6 +1,7 @@
 import {setImmediate as waitForImmediate} from 'node:timers/promises';
 import {ServerEvent, SlotKind} from '@cuedial/protocol';
 import {assignSlots} from '../../media/routing/slotAssignment.js';
+import {labelIdleSlots} from '../../media/routing/slotPrediction.js';
 import {createSlots} from '../../media/routing/slots.js';
 
 const drainSet = set => {
@@ -50,22 +51,33 @@ export const createRoutingPublisher = ({
       ? sourceId
       : getPeerId(sourceId);
 
-  /** Sends `media:slots` if they changed, and returns the relay's entry for the peer, if any. */
+  /**
+   * Assigns a listener's slots. `relayEntry` is null if the relay needs no change, and `isUrgent` is
+   * true if a source has a slot to which the client has applied another label's gain.
+   */
   const updateSlots = ({userId, peer, emit}, now) => {
     const state = peerStates.get(peer);
-    if (!state) {
-      return [];
-    }
-    const slots = assignSlots(state.slots, graph.getSlotDemand(userId), now);
-    if (slots.some((slot, index) => !isSameSlot(slot, state.slots[index]))) {
-      emit(ServerEvent.MEDIA_SLOTS, {slots: slots.map(describeSlot)});
-    }
+    const previous = {...state};
+    const demand = graph.getSlotDemand(userId);
+    const slots = assignSlots(previous.slots, demand, now);
     const relaySlots = slots.map(getRelaySourceId);
-    const hasChanged = relaySlots.some(
-      (sourceId, index) => sourceId !== state.relaySlots[index],
-    );
     Object.assign(state, {slots, relaySlots});
-    return hasChanged ? [{peerId: peer.id, slots: relaySlots}] : [];
+    return {
+      relayEntry: relaySlots.some(
+        (id, index) => id !== previous.relaySlots[index],
+      )
+        ? {peerId: peer.id, slots: relaySlots}
+        : null,
+      isUrgent: slots.some(
+        ({index, label}) => label.id !== previous.slots[index].label.id,
+      ),
+      sendSlots() {
+        labelIdleSlots(slots, demand, now);
+        if (slots.some(slot => !isSameSlot(slot, previous.slots[slot.index]))) {
+          emit(ServerEvent.MEDIA_SLOTS, {slots: slots.map(describeSlot)});
+        }
+      },
+    };
   };
 
   const updateSource = ([peer, {isOpen, immediate}]) => {
@@ -95,17 +107,25 @@ export const createRoutingPublisher = ({
       .map(userId => connectionsByUserId.get(userId))
       .filter(connection => connection !== undefined);
 
-    // Gains must be known before the audio starts, and tally must not delay the audio.
-    const peers = connections.flatMap(connection =>
-      updateSlots(connection, now),
-    );
+    const updates = connections
+      .filter(({peer}) => peerStates.has(peer))
+      .map(connection => updateSlots(connection, now));
+    const peers = updates.flatMap(({relayEntry}) => relayEntry ?? []);
     const sources = [...sourceChangesByPeer].map(updateSource);
     sourceChangesByPeer.clear();
     // An active tap may belong to a partyline that has just been deleted.
     const taps = drainSet(changedTargetIds)
       .filter(id => directory.isPartyline(id) || activeTapIds.has(id))
       .map(updateTap);
+
+    // A changed gain must be known before the audio starts, and nothing else may delay the audio.
+    updates
+      .filter(({isUrgent}) => isUrgent)
+      .forEach(update => update.sendSlots());
     const applied = relay.applyRouting({sources, peers, taps});
+    updates
+      .filter(({isUrgent}) => !isUrgent)
+      .forEach(update => update.sendSlots());
     connections.forEach(tally.sendTally);
     return applied;
   };

@@ -4,9 +4,13 @@ import {test} from 'node:test';
 import {buildPanel} from '../../../testing/routingModel.js';
 import {createLiveService} from './index.js';
 
+const PARTYLINE_KEY = {targetChannelIds: ['partyline0']};
 const PANELS = {
-  user0: buildPanel('user0', [{type: 'direct', targetUserId: 'talent0'}]),
-  talent0: buildPanel('talent0', []),
+  user0: buildPanel('user0', [
+    {type: 'direct', targetUserId: 'talent0'},
+    PARTYLINE_KEY,
+  ]),
+  talent0: buildPanel('talent0', [PARTYLINE_KEY]),
 };
 const REQUEST = {keyIds: ['key0'], panelVersion: 1};
 
@@ -44,7 +48,7 @@ const startService = async () => {
       emit,
     });
     await live.connectMedia(connection);
-    await live.setListenKeys(connection, {keyIds: []});
+    await live.setListenKeys(connection, {keyIds: ['key0']});
     return connection;
   };
   await connectUser('talent0', recordMessage);
@@ -61,13 +65,24 @@ const startService = async () => {
   return {live, director, messages, getLastGate};
 };
 
-test('duck:start and media:slots are sent before the relay opens the source', async () => {
+test('only duck:start and a change of gain are sent before the relay applies a press', async () => {
   const {live, director, messages} = await startService();
-  await live.startTalk(director, REQUEST);
-  assert.deepEqual(
-    messages.map(({name}) => name),
-    ['duck:start', 'media:slots', 'applyRouting', 'talk:state'],
-  );
+  const listMessages = async keyId => {
+    await live.startTalk(director, {...REQUEST, keyIds: [keyId]});
+    return messages.splice(0).map(({name}) => name);
+  };
+  assert.deepEqual(await listMessages('key0'), [
+    'duck:start',
+    'applyRouting',
+    'media:slots',
+    'talk:state',
+  ]);
+  // The talker's slot now carries a second key.
+  assert.deepEqual(await listMessages('key1'), [
+    'media:slots',
+    'applyRouting',
+    'talk:state',
+  ]);
 });
 
 test('a release has a tail, and a safety closure in the same tick removes it', async () => {
