@@ -235,6 +235,12 @@ test('history is paged in both directions by sequence', async () => {
   }
 });
 
+test('messages that are sent without waiting are stored in the order sent', async () => {
+  const bodies = createRange(1, 20).map(String);
+  await Promise.all(bodies.map(body => director.sendMessage(prod, body)));
+  assert.deepEqual(listBodies(await camera.listMessages(prod)), bodies);
+});
+
 test('a cursor skips no message while senders commit concurrently', async () => {
   let isSending = true;
   const sends = Promise.all(

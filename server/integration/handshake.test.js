@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {CONSOLE_NAMESPACE} from '@cuedial/protocol';
+import {io, Manager} from 'socket.io-client';
 import {saveAdministrator} from '../src/saveAdministrator.js';
 import {signIn} from '../testing/apiClient.js';
 import {editPanel, startLiveShow} from '../testing/liveShow.js';
@@ -70,6 +71,60 @@ test('a handshake needs a valid token of the right kind', async context => {
   await assert.rejects(openSocket(context, camera.session), {code: 'disabled'});
 });
 
+test('a client with default options connects, and need not wait for acknowledgements', async context => {
+  const {director, camera} = await startShow(context);
+  const socket = io(server.url, {auth: {token: director.session.accessToken}});
+  context.after(() => socket.close());
+  socket.emit('talk:start', {
+    keyIds: [director.getKeyId('PROD')],
+    panelVersion: director.panel.version,
+  });
+  await camera.waitForEvent('talk:state', ({keys}) =>
+    keys[0]?.talkerIds.includes(director.userId),
+  );
+  assert.ok(socket.connected);
+});
+
+test('null is accepted in place of an omitted payload or replyUserId', async context => {
+  const {director} = await startShow(context);
+  const {replyUserId} = await director.waitForEvent('talk:state');
+  assert.equal((await director.request('media:connect', null)).ok, true);
+  assert.deepEqual(
+    await director.request('talk:start', {
+      keyIds: [director.getKeyId('PROD')],
+      panelVersion: director.panel.version,
+      replyUserId,
+    }),
+    {ok: true},
+  );
+});
+
+test('a socket listens to every key until its first listen:set', async context => {
+  const {director, camera} = await startShow(context);
+  const client = await openSocket(context, camera.session);
+  await director.startTalk('PROD');
+  await client.request('media:connect', {});
+  const {slots} = await client.waitForEvent('media:slots');
+  assert.ok(slots.some(({sourceId}) => sourceId === director.userId));
+});
+
+test('two handshakes on one transport leave nobody online after it closes', async context => {
+  const {director, camera} = await startShow(context);
+  await camera.setListenKeys('PROD');
+  camera.clearEvents();
+  const socket = io(server.url, {
+    auth: {token: director.session.accessToken},
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+  });
+  socket.io.once('open', () => socket.connect());
+  await camera.waitForEvent('presence:update', ({users}) =>
+    users.some(({userId, online}) => userId === director.userId && !online),
+  );
+  assert.equal((await camera.sendCall('PROD')).recipientCount, 0);
+});
+
 test('a new app session revokes the earlier ones, connected or offline', async context => {
   const {director, camera, show} = await startShow(context);
   const offlineSession = await signIn(server.url, show.users.director);
@@ -128,21 +183,26 @@ test('a key that is removed during the handshake opens nothing', async context =
   ]);
 });
 
-test('a demoted administrator loses the console namespace and keeps the app', async context => {
+test('a demoted administrator loses the console namespace and keeps the app on the same transport', async context => {
   const {director} = await startShow(context);
-  const consoleClient = await openSocket(
-    context,
-    director.session,
-    CONSOLE_NAMESPACE,
+  const manager = new Manager(server.url, {transports: ['websocket']});
+  const [appSocket, consoleSocket] = ['/', CONSOLE_NAMESPACE].map(namespace =>
+    manager.socket(namespace, {auth: {token: director.session.accessToken}}),
   );
+  context.after(() => appSocket.close());
+  const revocations = [];
+  consoleSocket.on('session:revoked', payload => revocations.push(payload));
+  await waitUntil(() => appSocket.connected && consoleSocket.connected);
+
   await server.adminApi.patch(`/admin/users/${director.userId}`, {
     role: 'crew',
   });
-  assert.deepEqual(await consoleClient.waitForEvent('session:revoked'), {
-    reason: 'role_changed',
+  await waitUntil(() => consoleSocket.disconnected);
+  assert.deepEqual(revocations, [{reason: 'role_changed'}]);
+  assert.ok(appSocket.connected);
+  assert.deepEqual(await appSocket.emitWithAck('listen:set', {keyIds: []}), {
+    ok: true,
   });
-  await waitUntil(() => consoleClient.socket.disconnected);
-  assert.deepEqual(await director.startTalk('PROD'), {ok: true});
 });
 
 test('an administrator who is demoted during the handshake is refused', async context => {

@@ -127,19 +127,24 @@ test('a malformed request gets an error with a code and a message', async () => 
   }
 });
 
-test('a request without a body may declare JSON', async () => {
+test('a request without a body may declare any content type', async () => {
   const user = await createTestUser(server.adminApi);
-  const response = await fetch(
-    `${server.url}/admin/users/${user.id}/close-microphone`,
-    {
-      method: 'POST',
-      headers: {
-        Authorization: `bearer ${server.adminApi.token}`,
-        'Content-Type': 'application/json',
+  for (const contentType of [
+    'application/json',
+    'application/x-www-form-urlencoded',
+  ]) {
+    const response = await fetch(
+      `${server.url}/admin/users/${user.id}/close-microphone`,
+      {
+        method: 'POST',
+        headers: {
+          Authorization: `bearer ${server.adminApi.token}`,
+          'Content-Type': contentType,
+        },
       },
-    },
-  );
-  assert.equal(response.status, 204);
+    );
+    assert.equal(response.status, 204, contentType);
+  }
 });
 
 test('another origin may use every method, without credentials', async () => {

@@ -54,7 +54,7 @@ test('each event has its own rate per socket, and talk:stop has none', async con
   await sender.startTalk('PROD');
   for (const [event, {capacity}] of Object.entries(EVENT_RATES)) {
     assert.deepEqual(
-      await sendBurst(sender, 2 * capacity, event, null),
+      await sendBurst(sender, 2 * capacity, event, 'invalid'),
       new Set(['invalid_request', 'rate_limited']),
       event,
     );

@@ -1,4 +1,5 @@
 import {isIPv6} from 'node:net';
+import {setTimeout as delay} from 'node:timers/promises';
 import {createCleanupStack} from './cleanupStack.js';
 import {createHttpApp} from './controllers/http/index.js';
 import {attachSocketServer} from './controllers/socket/index.js';
@@ -41,12 +42,13 @@ export async function startServer(config) {
     const app = await createHttpApp({config, services, logger});
     const socketServer = attachSocketServer(app.server, {services, logger});
     addCleanup(async () => {
-      const drainTimer = setTimeout(
-        () => app.server.closeAllConnections(),
-        DRAIN_TIMEOUT_MS,
-      );
-      await Promise.all([socketServer.close(), app.close()]);
-      clearTimeout(drainTimer);
+      socketServer.close();
+      // `app.close()` also waits for stalled TLS handshakes, which no server method can end.
+      await Promise.race([
+        app.close(),
+        delay(DRAIN_TIMEOUT_MS, undefined, {ref: false}),
+      ]);
+      app.server.closeAllConnections();
     });
     await startListening(app, config);
     await services.recordings.resumeRecording();

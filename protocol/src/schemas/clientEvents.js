@@ -21,7 +21,7 @@ export const clientEventSchemas = Object.freeze({
   [ClientEvent.TALK_START]: z.object({
     keyIds: keyIdsSchema.check(z.minLength(1)),
     panelVersion: z.int(),
-    replyUserId: idSchema.optional(),
+    replyUserId: idSchema.nullish(),
   }),
   // `immediate` marks a safety closure, after which the relay forwards no trailing packet.
   [ClientEvent.TALK_STOP]: z.object({
@@ -35,6 +35,6 @@ export const clientEventSchemas = Object.freeze({
     locationLabel: locationLabelSchema.nullable(),
   }),
   [ClientEvent.CHAT_SEND]: messageInputSchema,
-  [ClientEvent.MEDIA_CONNECT]: z.object({}).default({}),
+  [ClientEvent.MEDIA_CONNECT]: z.object({}).nullish(),
   [ClientEvent.MEDIA_ANSWER]: z.object({sdp: z.string().min(1)}),
 });

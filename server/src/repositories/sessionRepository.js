@@ -78,6 +78,16 @@ export async function revokeSessions(
   return rows.map(row => row.id);
 }
 
+/** Returns `{sessionIds, reason}` for each reason for which any of `sessionIds` was revoked. */
+export async function listRevocations(database, sessionIds) {
+  const {rows} = await database.query(
+    `SELECT array_agg(id) AS "sessionIds", revoked_reason AS reason FROM sessions
+     WHERE id = ANY($1) AND revoked_reason IS NOT NULL GROUP BY revoked_reason`,
+    [sessionIds],
+  );
+  return rows;
+}
+
 export async function deleteExpiredSessions(database, now) {
   await database.query('DELETE FROM sessions WHERE expires_at < $1', [now]);
 }

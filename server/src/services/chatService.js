@@ -5,10 +5,7 @@ import * as threadRepository from '../repositories/threadRepository.js';
 import * as userRepository from '../repositories/userRepository.js';
 import {requireRecord} from './requireRecord.js';
 
-const describeMessage = (
-  {threadLookupKey, sentAt, ...message},
-  {threadKind, threadId},
-) => ({
+const describeMessage = ({sentAt, ...message}, {threadKind, threadId}) => ({
   ...message,
   threadKind,
   threadId,

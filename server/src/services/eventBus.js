@@ -2,7 +2,7 @@ import {EventEmitter} from 'node:events';
 
 /** Changes that services announce to each other. Stored changes are announced after their commit. */
 export const BusEvent = Object.freeze({
-  /** `{sessionIds, userId, reason}` */
+  /** `{sessionIds, reason}` */
   SESSIONS_REVOKED: 'sessionsRevoked',
   /** `{panel}` */
   PANEL_CHANGED: 'panelChanged',

@@ -81,11 +81,7 @@ export async function revokeSessions({database, queueEvent}, filter, reason) {
     reason,
   );
   if (sessionIds.length > 0) {
-    queueEvent(BusEvent.SESSIONS_REVOKED, {
-      sessionIds,
-      userId: filter.userId,
-      reason,
-    });
+    queueEvent(BusEvent.SESSIONS_REVOKED, {sessionIds, reason});
   }
 }
 
@@ -183,6 +179,9 @@ export function createSessionService({pool, bus}) {
 
     getActiveSession: async sessionId =>
       requireActiveSession(await sessionRepository.findById(pool, sessionId)),
+
+    listRevocations: sessionIds =>
+      sessionRepository.listRevocations(pool, sessionIds),
 
     /** Makes `session` the user's only app session by revoking those created before it. */
     claimAppSession: session =>

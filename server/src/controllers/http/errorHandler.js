@@ -1,5 +1,6 @@
 import {ErrorCode, ProtocolError} from '@cuedial/protocol';
 import {hasZodFastifySchemaValidationErrors} from 'fastify-type-provider-zod';
+import {serializeError} from '../errorResponse.js';
 
 const STATUS_BY_CODE = {
   [ErrorCode.INVALID_CREDENTIALS]: 401,
@@ -23,9 +24,6 @@ export function handleError(error, request, reply) {
   const sendError = (status, body) =>
     reply.code(status).type('application/json').send(body);
 
-  if (error instanceof ProtocolError) {
-    return sendError(STATUS_BY_CODE[error.code] ?? 400, error.toJSON());
-  }
   if (hasZodFastifySchemaValidationErrors(error)) {
     const [{message, instancePath}] = error.validation;
     const field = instancePath.slice(1).replaceAll('/', '.') || undefined;
@@ -38,11 +36,8 @@ export function handleError(error, request, reply) {
       message: error.message,
     });
   }
-  request.log.error({err: error, req: request}, 'Request failed');
-  return sendError(500, {
-    code: ErrorCode.INTERNAL,
-    message: 'The server could not complete the request',
-  });
+  const body = serializeError(error, request.log, request);
+  return sendError(STATUS_BY_CODE[body.code] ?? 400, body);
 }
 
 export function handleNotFound() {

@@ -46,11 +46,11 @@ async function logResponse(request, reply) {
   );
 }
 
-/** Many HTTP clients declare JSON on every request, also on one without a body. */
-function acceptEmptyJsonBodies(app) {
+/** Many HTTP clients declare JSON, or by default a form, also on a request without a body. */
+function addJsonParser(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(
-    'application/json',
+    ['application/json', 'application/x-www-form-urlencoded'],
     {parseAs: 'string'},
     (request, body, done) =>
       body === '' ? done(null, undefined) : parseJson(request, body, done),
@@ -92,7 +92,7 @@ export async function createHttpApp({config, services, logger}) {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   app.addHook('onResponse', logResponse);
-  acceptEmptyJsonBodies(app);
+  addJsonParser(app);
   addAuthenticationHooks(app, services);
 
   await app.register(fastifyHelmet, HELMET_OPTIONS);

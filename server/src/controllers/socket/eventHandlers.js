@@ -4,31 +4,35 @@ import {
   ErrorCode,
   ProtocolError,
 } from '@cuedial/protocol';
-import {serializeError} from './errorResponse.js';
-import {EVENT_RATES, RATE_LIMITED_ERROR} from './rateLimits.js';
+import pLimit from 'p-limit';
 import {createTokenBucket} from '../../tokenBucket.js';
+import {serializeError} from '../errorResponse.js';
+import {EVENT_RATES, RATE_LIMITED_ERROR} from './rateLimits.js';
 
 const UNKNOWN_EVENT_ERROR = new ProtocolError(
   ErrorCode.INVALID_REQUEST,
   'Unknown event',
 );
 
-const createHandlers = ({live, chat}) =>
-  new Map([
+const createHandlers = ({live, chat}) => {
+  // Pooled queries can overtake each other, so one socket's database writes run one at a time.
+  const enqueueWrite = pLimit(1);
+  const sendMessage = async (connection, input) => ({
+    message: await chat.sendMessage(live.getUser(connection), input),
+  });
+  const serializeWrites = handler => (connection, request) =>
+    enqueueWrite(handler, connection, request);
+  return new Map([
     [ClientEvent.TALK_START, live.startTalk],
     [ClientEvent.TALK_STOP, live.stopTalk],
     [ClientEvent.LISTEN_SET, live.setListenKeys],
     [ClientEvent.CALL_SEND, live.sendCall],
-    [ClientEvent.PRESENCE_SET, live.saveLocationLabel],
     [ClientEvent.MEDIA_CONNECT, live.connectMedia],
     [ClientEvent.MEDIA_ANSWER, live.acceptAnswer],
-    [
-      ClientEvent.CHAT_SEND,
-      async (connection, input) => ({
-        message: await chat.sendMessage(live.getUser(connection), input),
-      }),
-    ],
+    [ClientEvent.PRESENCE_SET, serializeWrites(live.saveLocationLabel)],
+    [ClientEvent.CHAT_SEND, serializeWrites(sendMessage)],
   ]);
+};
 
 const parsePayload = (event, payload) => {
   const {data, error} = clientEventSchemas[event].safeParse(payload);

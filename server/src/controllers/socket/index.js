@@ -1,13 +1,13 @@
 import {CONSOLE_NAMESPACE, LIMITS} from '@cuedial/protocol';
 import {Server} from 'socket.io';
-import {serializeError} from './errorResponse.js';
+import {createTokenBucket} from '../../tokenBucket.js';
+import {serializeError} from '../errorResponse.js';
 import {registerEventHandlers} from './eventHandlers.js';
 import {
   HANDSHAKE_RATE,
   RATE_LIMITED_ERROR,
   TRANSPORT_RATE,
 } from './rateLimits.js';
-import {createTokenBucket} from '../../tokenBucket.js';
 
 // A silent network failure is noticed on both ends within the sum of these two.
 const PING_INTERVAL_MS = 1000;
@@ -63,7 +63,8 @@ const trackUpgradedSockets = httpServer => {
 const createClient = socket => ({
   session: socket.data.session,
   emit: (event, payload) => socket.emit(event, payload),
-  disconnect: () => socket.disconnect(true),
+  // The transport can also carry the other namespace; a client closes it with its last socket.
+  disconnect: () => socket.disconnect(),
 });
 
 /** Serves the app's namespace and the console's namespace on `httpServer`. */
@@ -71,7 +72,8 @@ export const attachSocketServer = (httpServer, {services, logger}) => {
   const {live} = services;
   const tcpSockets = trackUpgradedSockets(httpServer);
   const io = new Server(httpServer, {
-    transports: ['websocket'],
+    // As for HTTP, any origin is safe: a handshake is authorised by its token.
+    cors: {origin: '*'},
     serveClient: false,
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,

@@ -8,7 +8,7 @@ const labelKeys = (kind, keys) =>
   );
 
 /**
- * Derives what one listener can hear from their panel and listen set.
+ * Derives what one listener can hear from their panel and listen set, by default every key.
  *
  * @returns `programLabels` and `partylineLabels` by channel id; `getDirectLabel(talkerId)`, which
  *   is null if that person is not heard; and `expectedLabels`, the labels that a new source can arrive
@@ -16,7 +16,8 @@ const labelKeys = (kind, keys) =>
  */
 export const createListenRoutes = (panelIndex, listenKeyIds) => {
   const {keysByTargetId, isTalent} = panelIndex;
-  const isListening = key => key.canListen && listenKeyIds.has(key.id);
+  const isListening = key =>
+    key.canListen && (listenKeyIds?.has(key.id) ?? true);
   const directKind = isTalent ? SlotKind.IFB : SlotKind.DIRECT;
   const replyLabel = createLabel(directKind, [REPLY_KEY_ID]);
   const programLabels = new Map();

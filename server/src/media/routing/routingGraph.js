@@ -33,10 +33,10 @@ export const createRoutingGraph = () => {
     listenersById.delete(userId);
   };
 
-  /** Adds the panel's owner as a listener with an empty listen set, or replaces their panel. */
+  /** Adds the panel's owner as a listener of all their keys, or replaces their panel. */
   const setPanel = panel => {
     const {userId} = panel;
-    const listenKeyIds = listenersById.get(userId)?.listenKeyIds ?? new Set();
+    const listenKeyIds = listenersById.get(userId)?.listenKeyIds;
     const panelIndex = indexPanel(panel);
     removePanel(userId);
     for (const targetId of panelIndex.keysByTargetId.keys()) {

@@ -40,7 +40,7 @@ const applyOperation = (graph, users, operation) => {
   const user = users.get(userId);
   if (!user || type === 'panel') {
     const panel = buildPanel(userId, keys);
-    users.set(userId, {listenKeyIds: [], targetIds: [], ...user, panel});
+    users.set(userId, {listenKeyIds: KEY_IDS, targetIds: [], ...user, panel});
     graph.setPanel(panel);
     return [userId];
   }

@@ -4,11 +4,11 @@ import {
   ServerEvent,
   SessionRevokedReason,
 } from '@cuedial/protocol';
-import {createMultimap} from '../../media/routing/multimap.js';
 import {assertAdministrator} from '../sessionService.js';
 
 /** Longer than any handshake: the database timeouts end one well before this. */
 const REVOCATION_RETENTION_MS = 120_000;
+const REVOCATION_POLL_INTERVAL_MS = 2000;
 
 /**
  * Decides which sockets may connect, and disconnects those whose session is revoked.
@@ -20,8 +20,9 @@ export const createAdmission = ({
   panels,
   directory,
   presence,
+  logger,
 }) => {
-  const clientsByUserId = createMultimap();
+  const clients = new Set();
   // A handshake reads the database before its socket is registered. These two maps hold the
   // revocations and panel edits that were committed in between.
   const reasonsByRevokedSessionId = new Map();
@@ -31,6 +32,33 @@ export const createAdmission = ({
     client.emit(ServerEvent.SESSION_REVOKED, {reason});
     client.disconnect();
   };
+
+  const revokeSessions = ({sessionIds, reason}) => {
+    for (const sessionId of sessionIds) {
+      reasonsByRevokedSessionId.set(sessionId, reason);
+      setTimeout(
+        () => reasonsByRevokedSessionId.delete(sessionId),
+        REVOCATION_RETENTION_MS,
+      ).unref();
+    }
+    [...clients]
+      .filter(client => sessionIds.includes(client.session.id))
+      .forEach(client => revokeClient(client, reason));
+  };
+
+  // No bus event announces a revocation by `admin:create`, or one whose commit response was lost.
+  const pollRevocations = async () => {
+    try {
+      const sessionIds = [...clients].map(client => client.session.id);
+      (await sessions.listRevocations(sessionIds)).forEach(revokeSessions);
+    } catch (error) {
+      logger.debug({err: error}, 'Failed to poll for revoked sessions');
+    }
+  };
+  const pollTimer = setInterval(
+    pollRevocations,
+    REVOCATION_POLL_INTERVAL_MS,
+  ).unref();
 
   /**
    * Returns the token's session with the user's current role. The directory disagrees with the
@@ -58,6 +86,7 @@ export const createAdmission = ({
   };
 
   return {
+    revokeSessions,
     storePanel,
     getPanel: userId => panelsByUserId.get(userId),
     removePanel: userId => panelsByUserId.delete(userId),
@@ -88,34 +117,22 @@ export const createAdmission = ({
       if (reason) {
         revokeClient(client, reason);
       } else {
-        clientsByUserId.addValue(client.session.user.id, client);
+        clients.add(client);
       }
       return !reason;
     },
 
-    removeClient: client =>
-      clientsByUserId.deleteValue(client.session.user.id, client),
-
-    revokeSessions({sessionIds, userId, reason}) {
-      for (const sessionId of sessionIds) {
-        reasonsByRevokedSessionId.set(sessionId, reason);
-        setTimeout(
-          () => reasonsByRevokedSessionId.delete(sessionId),
-          REVOCATION_RETENTION_MS,
-        ).unref();
-      }
-      [...clientsByUserId.getValues(userId)]
-        .filter(client => sessionIds.includes(client.session.id))
-        .forEach(client => revokeClient(client, reason));
-    },
+    removeClient: client => clients.delete(client),
 
     /** Disconnects a former administrator from the console namespace, app sessions included. */
     revokeConsoleClients(userId) {
-      [...clientsByUserId.getValues(userId)]
-        .filter(client => client.isConsole)
+      [...clients]
+        .filter(client => client.isConsole && client.session.user.id === userId)
         .forEach(client =>
           revokeClient(client, SessionRevokedReason.ROLE_CHANGED),
         );
     },
+
+    close: () => clearInterval(pollTimer),
   };
 };

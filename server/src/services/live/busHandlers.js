@@ -11,14 +11,13 @@ const RESOURCES_BY_BUS_EVENT = {
   [BusEvent.USER_DELETED]: ['users', 'channels'],
   [BusEvent.CHANNEL_CHANGED]: ['channels'],
   [BusEvent.CHANNEL_DELETED]: ['channels', 'recordings'],
-  [BusEvent.INGEST_TOKEN_REVOKED]: ['channels'],
   [BusEvent.FEED_SIGNAL_CHANGED]: ['channels'],
   [BusEvent.SETTINGS_CHANGED]: ['settings'],
   [BusEvent.RECORDINGS_CHANGED]: ['recordings'],
 };
 
-/** Returns handlers by `BusEvent` that tell the consoles which resources to refetch. */
-export const createResourceHandlers = ({broadcasts}) => {
+/** Tells the consoles which resources to refetch. */
+export const announceResourceChanges = ({bus, broadcasts}) => {
   const pendingResources = new Set();
   const markResource = resource => {
     if (!pendingResources.has(resource)) {
@@ -29,16 +28,14 @@ export const createResourceHandlers = ({broadcasts}) => {
       }, RESOURCE_BATCH_INTERVAL_MS).unref();
     }
   };
-  return Object.fromEntries(
-    Object.entries(RESOURCES_BY_BUS_EVENT).map(([event, resources]) => [
-      event,
-      () => resources.forEach(markResource),
-    ]),
-  );
+  for (const [event, resources] of Object.entries(RESOURCES_BY_BUS_EVENT)) {
+    bus.on(event, () => resources.forEach(markResource));
+  }
 };
 
-/** Returns handlers by `BusEvent` that keep the live state in step with committed changes. */
-export const createStateHandlers = ({
+/** Applies committed changes to the live state. */
+export const subscribeToChanges = ({
+  bus,
   connectionsByUserId,
   admission,
   connections,
@@ -65,25 +62,25 @@ export const createStateHandlers = ({
     }
   };
 
-  return {
-    [BusEvent.SESSIONS_REVOKED]: admission.revokeSessions,
-    [BusEvent.PANEL_CHANGED]: ({panel}) => connections.applyPanel(panel),
-    [BusEvent.USER_CHANGED]: ({user}) =>
-      user.disabled ? removeUser(user.id) : updateUser(user),
-    [BusEvent.USER_DELETED]: ({userId}) => removeUser(userId),
-    [BusEvent.CHANNEL_CHANGED]: ({channel}) => {
-      directory.setChannel(channel);
-      presence.markChannels();
-    },
-    [BusEvent.CHANNEL_DELETED]: ({channelId}) => {
-      directory.removeChannel(channelId);
-      presence.markChannels();
-    },
-    [BusEvent.SETTINGS_CHANGED]: ({settings}) => {
-      directory.setSettings(settings);
-      [...connectionsByUserId.keys()].forEach(ducking.updateDucking);
-    },
-    [BusEvent.FEED_SIGNAL_CHANGED]: ({channelId}) =>
-      publisher.markListeners(graph.getHolderIds(channelId)),
-  };
+  bus.on(BusEvent.SESSIONS_REVOKED, admission.revokeSessions);
+  bus.on(BusEvent.PANEL_CHANGED, ({panel}) => connections.applyPanel(panel));
+  bus.on(BusEvent.USER_CHANGED, ({user}) =>
+    user.disabled ? removeUser(user.id) : updateUser(user),
+  );
+  bus.on(BusEvent.USER_DELETED, ({userId}) => removeUser(userId));
+  bus.on(BusEvent.CHANNEL_CHANGED, ({channel}) => {
+    directory.setChannel(channel);
+    presence.markChannels();
+  });
+  bus.on(BusEvent.CHANNEL_DELETED, ({channelId}) => {
+    directory.removeChannel(channelId);
+    presence.markChannels();
+  });
+  bus.on(BusEvent.SETTINGS_CHANGED, ({settings}) => {
+    directory.setSettings(settings);
+    [...connectionsByUserId.keys()].forEach(ducking.updateDucking);
+  });
+  bus.on(BusEvent.FEED_SIGNAL_CHANGED, ({channelId}) =>
+    publisher.markListeners(graph.getHolderIds(channelId)),
+  );
 };

@@ -3,7 +3,7 @@ import {TalkRevokedReason} from '@cuedial/protocol';
 import {RelayEvent} from '../../media/relayClient.js';
 import {createRoutingGraph} from '../../media/routing/routingGraph.js';
 import {createAdmission} from './admission.js';
-import {createResourceHandlers, createStateHandlers} from './busHandlers.js';
+import {announceResourceChanges, subscribeToChanges} from './busHandlers.js';
 import {createCalls} from './calls.js';
 import {createConnections} from './connections.js';
 import {createDirectory} from './directory.js';
@@ -14,14 +14,6 @@ import {createReplies} from './replies.js';
 import {createRoutingPublisher} from './routingPublisher.js';
 import {createTalk} from './talk.js';
 import {createTally} from './tally.js';
-
-/** Adds `handlersByEvent` to `emitter`, and returns the function that removes them. */
-const subscribeHandlers = (emitter, handlersByEvent) => {
-  const entries = Object.entries(handlersByEvent);
-  entries.forEach(([event, handler]) => emitter.on(event, handler));
-  return () =>
-    entries.forEach(([event, handler]) => emitter.off(event, handler));
-};
 
 /** Each component receives the service's dependencies and the components created before it. */
 const createComponents = dependencies => {
@@ -51,7 +43,7 @@ const createComponents = dependencies => {
  * for the database, so an outage affects no established connection and no key press.
  */
 export const createLiveService = async dependencies => {
-  const {bus, relay, users, channels, settings} = dependencies;
+  const {relay, users, channels, settings} = dependencies;
   const context = createComponents(dependencies);
   const {connectionsByUserId, directory, admission, connections} = context;
   const {talk, media, presence} = context;
@@ -62,15 +54,11 @@ export const createLiveService = async dependencies => {
   (await channels.listChannels()).forEach(directory.setChannel);
   directory.setSettings(await settings.getSettings());
 
-  const subscriptions = [
-    subscribeHandlers(bus, createStateHandlers(context)),
-    subscribeHandlers(bus, createResourceHandlers(context)),
-    subscribeHandlers(relay, {
-      [RelayEvent.PEER_CLOSED]: media.handlePeerClosed,
-      [RelayEvent.SIGNAL_CHANGED]: media.handleSignalChanged,
-      [RelayEvent.EXITED]: media.handleRelayExited,
-    }),
-  ];
+  subscribeToChanges(context);
+  announceResourceChanges(context);
+  relay.on(RelayEvent.PEER_CLOSED, media.handlePeerClosed);
+  relay.on(RelayEvent.SIGNAL_CHANGED, media.handleSignalChanged);
+  relay.on(RelayEvent.EXITED, media.handleRelayExited);
 
   return {
     /** Emits 'app' or 'console' with `(event, payload)` for every socket of that namespace. */
@@ -90,8 +78,7 @@ export const createLiveService = async dependencies => {
     stopTalk: talk.stopTalk,
     setListenKeys: connections.setListenKeys,
     sendCall: context.calls.sendCall,
-    saveLocationLabel: ({userId}, {locationLabel}) =>
-      presence.saveLocationLabel(userId, locationLabel ?? ''),
+    saveLocationLabel: presence.saveLocationLabel,
     connectMedia: media.connectMedia,
     acceptAnswer: media.acceptAnswer,
 
@@ -117,7 +104,7 @@ export const createLiveService = async dependencies => {
 
     /** Call after the socket server has closed. */
     async close() {
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      admission.close();
       await presence.waitForWrites();
     },
   };

@@ -21,7 +21,7 @@ export const createPresence = ({
 }) => {
   const targetsByUserId = new Map();
   const changedUserIds = new Set();
-  const lastWritesByUserId = new Map();
+  let pendingWrites = Promise.resolve();
   let haveChannelsChanged = false;
   let batchTimer = null;
 
@@ -73,15 +73,6 @@ export const createPresence = ({
     channels: directory.listPartylines(),
   });
 
-  /** Runs the database writes of one user in order, since pooled queries can overtake each other. */
-  const enqueueWrite = (userId, write) => {
-    const result = Promise.allSettled([lastWritesByUserId.get(userId)]).then(
-      write,
-    );
-    lastWritesByUserId.set(userId, result);
-    return result;
-  };
-
   return {
     markUser,
     getConsoleSnapshot,
@@ -106,18 +97,21 @@ export const createPresence = ({
       const date = new Date();
       directory.updateUser(userId, {lastSeenAt: date.toISOString()});
       markUser(userId);
-      enqueueWrite(userId, () => users.saveLastSeen(userId, date)).catch(
-        error => logger.warn({err: error, userId}, 'Failed to save lastSeenAt'),
-      );
+      const write = users
+        .saveLastSeen(userId, date)
+        .catch(error =>
+          logger.warn({err: error, userId}, 'Failed to save lastSeenAt'),
+        );
+      pendingWrites = pendingWrites.then(() => write);
     },
 
-    saveLocationLabel: (userId, locationLabel) =>
-      enqueueWrite(userId, async () => {
-        await users.saveLocationLabel(userId, locationLabel);
-        directory.updateUser(userId, {locationLabel});
-        markUser(userId);
-      }),
+    async saveLocationLabel({userId}, request) {
+      const locationLabel = request.locationLabel ?? '';
+      await users.saveLocationLabel(userId, locationLabel);
+      directory.updateUser(userId, {locationLabel});
+      markUser(userId);
+    },
 
-    waitForWrites: () => Promise.allSettled(lastWritesByUserId.values()),
+    waitForWrites: () => pendingWrites,
   };
 };
