@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {createCleanupStack} from '../src/cleanupStack.js';
+import {createProxiedDatabase} from '../testing/databaseProxy.js';
 import {
   describeDirectKey,
   expectTones,
@@ -8,27 +9,18 @@ import {
   TONES_HZ,
 } from '../testing/liveShow.js';
 import {connectSocket} from '../testing/socketClient.js';
-import {startTcpProxy} from '../testing/tcpProxy.js';
-import {createTestDatabase} from '../testing/testDatabase.js';
 import {startTestServer} from '../testing/testServer.js';
 
 const [DIRECTOR_HZ, CAMERA_HZ] = TONES_HZ;
 
-const {addCleanup, addResource, close} = createCleanupStack();
+const {addResource, close} = createCleanupStack();
 let server;
-let proxy;
+let database;
 before(async () => {
-  const database = await createTestDatabase();
-  addCleanup(database.drop);
-  const url = new URL(database.url);
-  proxy = addResource(
-    await startTcpProxy({
-      targetHost: url.hostname,
-      targetPort: Number(url.port || 5432),
-    }),
+  database = addResource(await createProxiedDatabase());
+  server = addResource(
+    await startTestServer({env: {DATABASE_URL: database.url}}),
   );
-  url.host = `127.0.0.1:${proxy.port}`;
-  server = addResource(await startTestServer({env: {DATABASE_URL: url.href}}));
 });
 after(close);
 
@@ -47,7 +39,7 @@ test('audio, key presses, ducking, calls and media set-up work without the datab
   });
   await camera.startTalk('PROD');
 
-  proxy.setMode('drop');
+  database.setMode('drop');
   const pendingSave = director.request('presence:set', {
     locationLabel: 'Gallery',
   });
@@ -55,7 +47,7 @@ test('audio, key presses, ducking, calls and media set-up work without the datab
   await anchor.waitForEvent('duck:start');
   await expectTones(anchor, [DIRECTOR_HZ, CAMERA_HZ]);
 
-  proxy.setMode('refuse');
+  database.setMode('refuse');
   assert.equal((await pendingSave).code, 'unavailable');
   await assert.rejects(connectSocket(server.url, camera.session.accessToken), {
     code: 'unavailable',
@@ -67,7 +59,7 @@ test('audio, key presses, ducking, calls and media set-up work without the datab
   await anchor.connectMedia();
   await expectTones(anchor, [CAMERA_HZ]);
 
-  proxy.setMode('forward');
+  database.setMode('forward');
   assert.deepEqual(
     await camera.request('presence:set', {locationLabel: 'Stage'}),
     {ok: true},

@@ -165,21 +165,6 @@ test('DELETE on the returned location frees the feed', async context => {
   assert.equal((await sendOffer()).status, 201);
 });
 
-test('an offer that the relay rejects does not reserve the feed', async () => {
-  const {id} = await server.adminApi.post('/admin/channels', {
-    name: randomUUID(),
-    kind: 'program',
-  });
-  const request = {path: `/whip/${id}`, token: await issueToken(id)};
-  for (const [body, expectedStatus] of [
-    [createClientSdp().replace('sha-256', 'sha-512'), 400],
-    [createClientSdp(), 201],
-  ]) {
-    const {status} = await sendWhipRequest({...request, body});
-    assert.equal(status, expectedStatus);
-  }
-});
-
 test('an offer that only the relay rejects does not reserve the feed', async context => {
   const {channelId} = await createProgram(context);
   const request = {

@@ -9,7 +9,7 @@ import {noContentResponse} from './routeSchemas.js';
 
 const tags = ['Account'];
 
-export async function accountRoutes(app, {services: {sessions, panels}}) {
+export async function addAccountRoutes(app, {services: {sessions, panels}}) {
   app.post('/auth/login', {
     schema: {
       tags,

@@ -8,7 +8,7 @@ import {idParamsSchema, noContentResponse} from './routeSchemas.js';
 
 const tags = ['Channels'];
 
-export async function channelRoutes(app, {services: {channels, feeds}}) {
+export async function addChannelRoutes(app, {services: {channels, feeds}}) {
   const addSignalState = channel => ({
     ...channel,
     hasSignal: feeds.hasSignal(channel.id),

@@ -9,7 +9,7 @@ import {noContentResponse} from './routeSchemas.js';
 
 const tags = ['Chat'];
 
-export async function chatRoutes(app, {services: {chat}}) {
+export async function addChatRoutes(app, {services: {chat}}) {
   app.addHook('onRequest', app.requireUser);
 
   app.get('/chat/threads', {

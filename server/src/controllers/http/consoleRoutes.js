@@ -10,7 +10,7 @@ const CONSOLE_DIRECTORY = fileURLToPath(
 const INDEX_FILE_NAME = 'index.html';
 const routeOptions = {schema: {hide: true}};
 
-export async function consoleRoutes(app) {
+export async function addConsoleRoutes(app) {
   await app.register(fastifyStatic, {root: CONSOLE_DIRECTORY, serve: false});
 
   for (const url of ['/', '/console']) {

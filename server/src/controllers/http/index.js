@@ -2,20 +2,20 @@ import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
 import Fastify, {LogController} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
-import {accountRoutes} from './accountRoutes.js';
+import {addAccountRoutes} from './accountRoutes.js';
 import {addAuthenticationHooks} from './authentication.js';
-import {channelRoutes} from './channelRoutes.js';
-import {chatRoutes} from './chatRoutes.js';
-import {consoleRoutes} from './consoleRoutes.js';
+import {addChannelRoutes} from './channelRoutes.js';
+import {addChatRoutes} from './chatRoutes.js';
+import {addConsoleRoutes} from './consoleRoutes.js';
 import {handleError, handleNotFound} from './errorHandler.js';
 import {registerOpenApi} from './openApi.js';
-import {panelRoutes} from './panelRoutes.js';
-import {recordingAudioRoutes} from './recordingAudioRoutes.js';
-import {recordingRoutes} from './recordingRoutes.js';
-import {serverRoutes} from './serverRoutes.js';
-import {settingsRoutes} from './settingsRoutes.js';
-import {userRoutes} from './userRoutes.js';
-import {whipRoutes} from './whipRoutes.js';
+import {addPanelRoutes} from './panelRoutes.js';
+import {addRecordingAudioRoutes} from './recordingAudioRoutes.js';
+import {addRecordingRoutes} from './recordingRoutes.js';
+import {addServerRoutes} from './serverRoutes.js';
+import {addSettingsRoutes} from './settingsRoutes.js';
+import {addUserRoutes} from './userRoutes.js';
+import {addWhipRoutes} from './whipRoutes.js';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -57,25 +57,25 @@ function addJsonParser(app) {
   );
 }
 
-async function adminRoutes(app, {services}) {
+async function addAdminRoutes(app, {services}) {
   app.addHook('onRequest', app.requireAdministrator);
-  app.register(userRoutes, {services});
-  app.register(panelRoutes, {services});
-  app.register(channelRoutes, {services});
-  app.register(recordingRoutes, {services});
-  app.register(settingsRoutes, {services});
+  app.register(addUserRoutes, {services});
+  app.register(addPanelRoutes, {services});
+  app.register(addChannelRoutes, {services});
+  app.register(addRecordingRoutes, {services});
+  app.register(addSettingsRoutes, {services});
 }
 
-async function apiRoutes(app, {services}) {
+async function addApiRoutes(app, {services}) {
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store');
   });
-  app.register(serverRoutes, {services});
-  app.register(accountRoutes, {services});
-  app.register(chatRoutes, {services});
-  app.register(whipRoutes, {services});
-  app.register(recordingAudioRoutes, {services});
-  app.register(adminRoutes, {services, prefix: '/admin'});
+  app.register(addServerRoutes, {services});
+  app.register(addAccountRoutes, {services});
+  app.register(addChatRoutes, {services});
+  app.register(addWhipRoutes, {services});
+  app.register(addRecordingAudioRoutes, {services});
+  app.register(addAdminRoutes, {services, prefix: '/admin'});
 }
 
 export async function createHttpApp({config, services, logger}) {
@@ -98,7 +98,7 @@ export async function createHttpApp({config, services, logger}) {
   await app.register(fastifyHelmet, HELMET_OPTIONS);
   await app.register(fastifyCors, CORS_OPTIONS);
   await registerOpenApi(app);
-  app.register(apiRoutes, {services});
-  app.register(consoleRoutes);
+  app.register(addApiRoutes, {services});
+  app.register(addConsoleRoutes);
   return app;
 }

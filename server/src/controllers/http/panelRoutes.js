@@ -7,7 +7,7 @@ import {idParamsSchema, noContentResponse} from './routeSchemas.js';
 
 const tags = ['Panels'];
 
-export async function panelRoutes(app, {services: {panels}}) {
+export async function addPanelRoutes(app, {services: {panels}}) {
   app.get('/users/:id/panel', {
     schema: {
       tags,

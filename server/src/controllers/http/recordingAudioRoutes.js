@@ -19,7 +19,7 @@ const formatDownloadName = ({channelName, startedAt}) =>
   );
 
 /** The one admin route that accepts a ticket in place of the bearer token. */
-export async function recordingAudioRoutes(app, {services: {recordings}}) {
+export async function addRecordingAudioRoutes(app, {services: {recordings}}) {
   await app.register(fastifyStatic, {
     root: recordings.directory,
     serve: false,

@@ -12,7 +12,7 @@ const recordingPageSchema = z.object({
   totalCount: z.int(),
 });
 
-export async function recordingRoutes(app, {services: {recordings}}) {
+export async function addRecordingRoutes(app, {services: {recordings}}) {
   app.get('/recordings', {
     schema: {
       tags,

@@ -13,7 +13,7 @@ const healthSchema = z.object({
   relay: stateSchema,
 });
 
-export async function serverRoutes(app, {services}) {
+export async function addServerRoutes(app, {services}) {
   app.get('/server/info', {
     schema: {
       tags,

@@ -5,7 +5,7 @@ import {
 
 const tags = ['Settings'];
 
-export async function settingsRoutes(app, {services: {settings}}) {
+export async function addSettingsRoutes(app, {services: {settings}}) {
   app.get('/settings', {
     schema: {
       tags,

@@ -7,7 +7,7 @@ import {idParamsSchema, noContentResponse} from './routeSchemas.js';
 
 const tags = ['Users'];
 
-export async function userRoutes(app, {services: {users, live}}) {
+export async function addUserRoutes(app, {services: {users, live}}) {
   app.get('/users', {
     schema: {
       tags,

@@ -8,7 +8,7 @@ const MAX_OFFER_BYTES = 64 * 1024;
 const tags = ['Program ingest'];
 
 /** WHIP (RFC 9725). The bearer token is the channel's ingest token. */
-export async function whipRoutes(app, {services: {feeds}}) {
+export async function addWhipRoutes(app, {services: {feeds}}) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(
     SDP_CONTENT_TYPE,
