@@ -93,6 +93,15 @@ test('a recording made with the switch plays, seeks, downloads and is deleted', 
   await expect(page.getByText('No recording matches')).toBeVisible();
   await expect(audio).toHaveCount(0);
   expect(await readdir(server.recordingsDirectory)).toEqual([]);
+
+  await test.step('typed digits replace a clicked hour in the time filter', async () => {
+    await page.getByLabel('From').click();
+    await page.getByRole('button', {name: /^15 /}).click();
+    await adminConsole.getField('Hour').click();
+    await page.keyboard.type('1430', {delay: 50});
+    await adminConsole.clickButton('Apply time');
+    await expect(page.getByLabel('From')).toContainText('14:30');
+  });
 });
 
 test('a recorder fault shows on any page until recording resumes', async ({

@@ -6,6 +6,10 @@ import {DATE_TIME_FORMAT} from '../../domain/formats';
 import {useCompactLayout} from '../../hooks/useCompactLayout';
 import {channelsQuery} from '../../services/queries';
 
+// Chromium drops the selection after a click on selected text, so that typed digits would be
+// inserted among the old ones instead of replacing them.
+const TIME_INPUT_PROPS = {onMouseUp: event => event.preventDefault()};
+
 const RecordingFilters = ({filter, onChange}) => {
   const {data: channels = []} = useQuery(channelsQuery);
   const isCompact = useCompactLayout();
@@ -20,6 +24,12 @@ const RecordingFilters = ({filter, onChange}) => {
     valueFormat: isCompact ? 'D MMM, HH:mm' : DATE_TIME_FORMAT,
     clearButtonProps: {'aria-label': 'Clear time'},
     submitButtonProps: {'aria-label': 'Apply time'},
+    timePickerProps: {
+      hoursInputProps: TIME_INPUT_PROPS,
+      minutesInputProps: TIME_INPUT_PROPS,
+      hoursInputLabel: 'Hour',
+      minutesInputLabel: 'Minute',
+    },
     value: filter[field]
       ? dayjs(filter[field]).format('YYYY-MM-DD HH:mm:ss')
       : null,
