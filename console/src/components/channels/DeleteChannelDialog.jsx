@@ -31,9 +31,8 @@ const DeleteChannelDialog = ({channel, onClose}) => {
             {isPartyline && ', except group keys that have other targets'}
           </List.Item>
         )}
-        <List.Item>
-          {isPartyline ? 'its chat' : 'its ingest address and token'}
-        </List.Item>
+        <List.Item>its chat</List.Item>
+        {!isPartyline && <List.Item>its ingest address and token</List.Item>}
       </List>
       Recordings are kept. You cannot undo this.
     </ConfirmRequestDialog>

@@ -6,6 +6,7 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useTargetNames} from '../../hooks/useTargetNames';
 import ChoiceField from '../common/ChoiceField';
 import FormDialog from '../common/FormDialog';
+import WarningAlert from '../common/WarningAlert';
 import KeyTargetFields from './KeyTargetFields';
 
 /** Edits one key of the draft; nothing is sent until the panel is saved. */
@@ -24,6 +25,9 @@ const KeyDialog = ({owner, initialKey, onApply, onClose}) => {
     },
   });
   const {values} = form;
+  // Talent hear direct talk whatever their keys allow.
+  const isTargetMuted =
+    values.type === 'direct' && !values.canListen && owner.role !== 'talent';
 
   const suggestLabel = key =>
     key.type === 'group' ? '' : (nameById.get(listTargetIds(key)[0]) ?? '');
@@ -44,6 +48,14 @@ const KeyDialog = ({owner, initialKey, onApply, onClose}) => {
       title={isNew ? 'Add key' : 'Edit key'}
       submitLabel={isNew ? 'Add key' : 'Apply'}
       form={form}
+      warning={
+        isTargetMuted && (
+          <WarningAlert>
+            Without Can listen, this key does not play that person’s direct talk
+            or replies.
+          </WarningAlert>
+        )
+      }
       onClose={onClose}>
       <ChoiceField
         label="Type"
