@@ -36,7 +36,9 @@ const ProgramCard = ({panel}) => {
         {!isCompact && (
           <Icon name={KEY_ICONS.program} color={colors.secondaryText} />
         )}
-        <ControlLabel variant="title" style={styles.title}>
+        <ControlLabel
+          variant={isCompact ? 'heading' : 'title'}
+          style={styles.title}>
           Program
         </ControlLabel>
         {firstKey && heardKeyIds.length === 0 ? (
