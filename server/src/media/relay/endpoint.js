@@ -80,6 +80,7 @@ export function createEndpoint({
     },
 
     sendPacket,
+    flushPackets: uplink.flushPackets,
 
     processTick(nowMs) {
       uplink.expireSignal(nowMs);
@@ -93,7 +94,7 @@ export function createEndpoint({
 
     close() {
       isClosed = true;
-      uplink.clearSignal();
+      uplink.close();
       if (connection !== null) {
         connectionQueue.enqueueTask(connection.close);
         connection = null;

@@ -11,6 +11,8 @@ import {INGEST_PROFILE, PEER_PROFILE, createUplink} from './uplink.js';
 // Hundreds of simultaneous handshakes or closes would interrupt everyone else's audio.
 const CONNECTION_PACING_MS = 5;
 
+const requestTurn = callback => setImmediate(() => callback(performance.now()));
+
 /** The methods of the relay process, which relayClient.js calls. */
 export async function startRelayService({port, bindAddress}, emitEvent) {
   const mediaPort = await openMediaPort({port, bindAddress});
@@ -58,6 +60,7 @@ export async function startRelayService({port, bindAddress}, emitEvent) {
         ...uplinkOptions,
         stallDetector,
         counters,
+        requestTurn,
         onSignalChange: hasSignal =>
           emitEvent(RelayEvent.SIGNAL_CHANGED, {sourceId, hasSignal}),
         onFlood: () => endConnection('flood'),
@@ -115,7 +118,13 @@ export async function startRelayService({port, bindAddress}, emitEvent) {
     },
 
     closeSource,
-    applyRouting: changes => router.applyRouting(changes, performance.now()),
+
+    applyRouting(changes) {
+      const nowMs = performance.now();
+      // Packets that have already arrived belong to the listeners of the previous routing.
+      endpoints.forEach(endpoint => endpoint.flushPackets(nowMs));
+      router.applyRouting(changes, nowMs);
+    },
 
     setEnabledTaps(tapIds) {
       enabledTapIds = new Set(tapIds);

@@ -2,6 +2,7 @@ import {createTokenBucket} from '../../tokenBucket.js';
 import {createInboundStream} from '../rtp/inboundStream.js';
 import {buildReceiverReport} from '../rtp/receiverReport.js';
 import {parseRtpPacket} from '../rtp/rtpPacket.js';
+import {createBurstQueue} from './burstQueue.js';
 
 // Admits 10 ms frames. The burst is small because each packet is multiplied by its listeners.
 const AUDIO_LIMIT = {refillPerSecond: 120, capacity: 20};
@@ -35,6 +36,7 @@ export function createUplink({
   payloadType,
   stallDetector,
   counters,
+  requestTurn,
   onFrame,
   onSignalChange,
   onFlood,
@@ -42,8 +44,17 @@ export function createUplink({
   const stream = createInboundStream();
   const audioBucket = createTokenBucket(AUDIO_LIMIT);
   const floodBucket = createTokenBucket(FLOOD_LIMIT);
+  const burstQueue = createBurstQueue({requestTurn, onItem: forwardPacket});
   let hasSignal = false;
   let lastSignalAtMs = 0;
+
+  function forwardPacket(packet, nowMs) {
+    if (stallDetector.hasBacklog(nowMs)) {
+      counters.stalePacketCount += 1;
+    } else {
+      onFrame(stream.readFrame(packet, nowMs), nowMs);
+    }
+  }
 
   function setSignal(value) {
     if (hasSignal !== value) {
@@ -68,11 +79,11 @@ export function createUplink({
       if (!isAudio) {
         return;
       }
-      if (stallDetector.hasBacklog(nowMs)) {
-        counters.stalePacketCount += 1;
-      } else if (audioBucket.takeTokens(1, nowMs)) {
-        onFrame(stream.readFrame(packet, nowMs), nowMs);
+      if (audioBucket.takeTokens(1, nowMs)) {
+        burstQueue.addItem(packet, nowMs);
       } else {
+        // A burst this long is either a flood or speech that is too late to be of use.
+        burstQueue.discardItems();
         counters.rateLimitedPacketCount += 1;
       }
     },
@@ -87,7 +98,12 @@ export function createUplink({
       }
     },
 
-    clearSignal: () => setSignal(false),
+    flushPackets: burstQueue.flushItems,
+
+    close() {
+      burstQueue.discardItems();
+      setSignal(false);
+    },
 
     buildReport() {
       const frame = stream.getNewestFrame();

@@ -12,11 +12,13 @@ function createFixture({
   const buildPacket = createPacketizer();
   const stallDetector = createStallDetector(0);
   const state = {nowMs: 0, frames: [], signals: [], isFlooded: false};
+  const turnCallbacks = [];
   const uplink = createUplink({
     profile,
     payloadType,
     stallDetector,
     counters: {},
+    requestTurn: callback => turnCallbacks.push(callback),
     onFrame: frame => state.frames.push(frame),
     onSignalChange: hasSignal => state.signals.push(hasSignal),
     onFlood: () => (state.isFlooded = true),
@@ -31,16 +33,21 @@ function createFixture({
     }
   }
 
+  const runTurn = () => turnCallbacks.shift()(state.nowMs);
+
   function advanceTime(durationMs, onTick) {
     for (const endMs = state.nowMs + durationMs; state.nowMs < endMs;) {
       state.nowMs += 20;
       stallDetector.recordTick(state.nowMs);
       uplink.expireSignal(state.nowMs);
       onTick?.();
+      while (turnCallbacks.length > 0) {
+        runTurn();
+      }
     }
   }
 
-  return {state, uplink, sendPackets, advanceTime};
+  return {state, uplink, sendPackets, runTurn, advanceTime};
 }
 
 test('a peer loses signal after 2 s without any packet', () => {
@@ -87,6 +94,26 @@ test('queued packets that precede the late tick are dropped too', () => {
   state.nowMs += 500;
   sendPackets(25);
   assert.deepEqual(state.frames, []);
+});
+
+test('a burst is forwarded one packet per turn, or at once when flushed', () => {
+  const {state, uplink, sendPackets, runTurn} = createFixture();
+  sendPackets(5);
+  assert.equal(state.frames.length, 1);
+  runTurn();
+  assert.equal(state.frames.length, 2);
+  uplink.flushPackets(state.nowMs);
+  assert.deepEqual(
+    state.frames.map(({index}) => index - state.frames[0].index),
+    [0, 1, 2, 3, 4],
+  );
+});
+
+test('of a burst above the rate limit, only the first packet is forwarded', () => {
+  const {state, sendPackets, advanceTime} = createFixture();
+  sendPackets(100);
+  advanceTime(20);
+  assert.equal(state.frames.length, 1);
 });
 
 test('10 ms frames pass, a faster sender is limited, and a flood is reported', () => {
