@@ -177,7 +177,7 @@ export function createRouter({onTapFrame}) {
         }
       }
       for (const [stream, remainingCount] of silenceCountByStream) {
-        stream.sendSilence(nowMs);
+        stream.sendSilence();
         if (remainingCount > 1) {
           silenceCountByStream.set(stream, remainingCount - 1);
         } else {

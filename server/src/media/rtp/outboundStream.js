@@ -71,14 +71,16 @@ export function createOutboundStream({ssrc, sendPacket}) {
     },
 
     /** Appends a frame of silence to the ended segment, unless the next one has started. */
-    sendSilence(nowMs) {
+    sendSilence() {
       if (!isSegmentStarted) {
         sendBuffer(
           silencePacket,
           highestIndex + 1,
           highestTimestamp + SAMPLES_PER_FRAME,
           false,
-          nowMs,
+          // The time the frame is due, not the time it is sent: the caller's tick is up to a frame
+          // early, which would make the next segment look late and grow the jitter buffer.
+          lastSentAtMs + FRAME_DURATION_MS,
         );
       }
     },

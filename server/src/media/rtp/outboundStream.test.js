@@ -71,6 +71,21 @@ test('a new segment continues the sequence and skips the pause in the timestamp'
   );
 });
 
+test('trailing silence does not shift the timestamps of the next segment', () => {
+  const {stream, sendFrame, listOutput} = createFixture();
+  sendFrame(10, 10, 0);
+  stream.endSegment();
+  stream.sendSilence();
+  stream.sendSilence();
+  sendFrame(30, 30, 500);
+  assert.deepEqual(listOutput(), [
+    [1, 1],
+    [2, 2],
+    [3, 3],
+    [4, 26],
+  ]);
+});
+
 test('drops late packets from before the segment', () => {
   const {stream, sendFrame, listOutput} = createFixture();
   sendFrame(10, 10, 0);
