@@ -15,7 +15,7 @@ export function createRouter({onTapFrame}) {
   // A source exists while it has a sender or an assignment, so routing outlives a feed's publisher.
   const sources = new Map();
   const senderIds = new Set();
-  const slotsByPeerId = new Map();
+  const peersById = new Map();
   const outputsByTapId = new Map();
   const sourcesWithTail = new Set();
   const silenceCountByStream = new Map();
@@ -68,6 +68,21 @@ export function createRouter({onTapFrame}) {
     }
   }
 
+  function assignSlots({peerId, slots: sourceIds}, releasedIds) {
+    const peer = peersById.get(peerId);
+    if (!peer) {
+      return;
+    }
+    for (let index = 0; index < SLOT_COUNT; index++) {
+      const sourceId = sourceIds[index] ?? null;
+      // Most peers use few of their slots, so a slot is created on its first assignment.
+      if (sourceId !== null || peer.slots[index]) {
+        peer.slots[index] ??= createSlot(index, peer.sendPacket);
+        assignOutput(peer.slots[index], sourceId, releasedIds);
+      }
+    }
+  }
+
   function assignTap({tapId, sourceIds}, releasedIds) {
     const outputs = outputsByTapId.get(tapId) ?? new Map();
     for (const [sourceId, output] of outputs) {
@@ -101,12 +116,7 @@ export function createRouter({onTapFrame}) {
   return {
     /** Adds a closed source and idle slots. Returns the source's `receiveFrame(frame, nowMs)`. */
     addPeer(peerId, sendPacket) {
-      slotsByPeerId.set(
-        peerId,
-        Array.from({length: SLOT_COUNT}, (_, index) =>
-          createSlot(index, sendPacket),
-        ),
-      );
+      peersById.set(peerId, {slots: [], sendPacket});
       return addSender(peerId).receiveFrame;
     },
 
@@ -119,10 +129,8 @@ export function createRouter({onTapFrame}) {
 
     /** Removes a peer or an ingest. Assignments of other peers to it remain. */
     removeSender(sourceId) {
-      for (const slot of slotsByPeerId.get(sourceId) ?? []) {
-        assignOutput(slot, null, new Set());
-      }
-      slotsByPeerId.delete(sourceId);
+      assignSlots({peerId: sourceId, slots: []}, new Set());
+      peersById.delete(sourceId);
       senderIds.delete(sourceId);
       sources.get(sourceId)?.closeGate();
       pruneSource(sourceId);
@@ -139,9 +147,7 @@ export function createRouter({onTapFrame}) {
      * @param {{tapId: string, sourceIds: string[]}[]} [changes.taps]
      */
     applyRouting({sources: gates = [], peers = [], taps = []}, nowMs) {
-      const peerGates = gates.filter(({sourceId}) =>
-        slotsByPeerId.has(sourceId),
-      );
+      const peerGates = gates.filter(({sourceId}) => peersById.has(sourceId));
       const releasedIds = new Set();
       for (const {sourceId, immediate} of peerGates.filter(
         gate => !gate.isOpen,
@@ -155,13 +161,7 @@ export function createRouter({onTapFrame}) {
           sourcesWithTail.add(source);
         }
       }
-      for (const {peerId, slots} of peers) {
-        slotsByPeerId
-          .get(peerId)
-          ?.forEach((slot, index) =>
-            assignOutput(slot, slots[index] ?? null, releasedIds),
-          );
-      }
+      peers.forEach(peer => assignSlots(peer, releasedIds));
       taps.forEach(tap => assignTap(tap, releasedIds));
       for (const {sourceId} of peerGates.filter(gate => gate.isOpen)) {
         sources.get(sourceId).openGate(nowMs);
