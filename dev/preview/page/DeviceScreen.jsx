@@ -19,7 +19,9 @@ const DeviceScreen = ({size: {width, height}, hasOtherDevices, children}) => {
   return (
     <div className="bezel">
       <div style={{width: width * scale, height: height * scale}}>
-        <div className="screen" style={{width, height, scale}}>
+        <div
+          className="screen"
+          style={{width, height, transform: `scale(${scale})`}}>
           {children}
         </div>
       </div>
