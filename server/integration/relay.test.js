@@ -17,6 +17,7 @@ import {
   createClientSdp,
   createCorruptedSdpArbitrary,
 } from '../testing/sdpSamples.js';
+import {startUdpProxy} from '../testing/udpProxy.js';
 import {waitUntil} from '../testing/waitUntil.js';
 
 const [TONE_HZ, FLOOD_HZ] = TONES_HZ;
@@ -54,10 +55,19 @@ test('forwards a source to its slot only while it is open', async context => {
 });
 
 test('reports a peer that stops sending, and releases closed peers', async context => {
-  const {relay, events, connectPair} = await startRelayFixture(context);
-  const {talker} = await connectPair();
+  const {relay, port, events, connectPair} = await startRelayFixture(context);
+  const proxy = await startUdpProxy({targetPort: port});
+  context.after(proxy.close);
+  const {createPeer} = relay;
+  context.mock.method(relay, 'createPeer', async peerId => {
+    const sdp = await createPeer(peerId);
+    return peerId === 'talker'
+      ? sdp.replace(` ${port} typ host`, ` ${proxy.port} typ host`)
+      : sdp;
+  });
+  await connectPair();
   await waitUntil(() => events.signalChanged.length === 2);
-  talker.close();
+  proxy.setDropFilter(() => true);
   const event = await waitUntil(() => events.signalChanged[2]);
   assert.deepEqual(event, {sourceId: 'talker', hasSignal: false});
 
