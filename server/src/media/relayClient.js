@@ -62,7 +62,6 @@ export async function startRelay({
   forwardEvent(RelayEvent.EXITED);
   forwardEvent(RelayEvent.RESTARTED);
   forwardEvent(RelayEvent.TAP_PACKET);
-  forwardEvent(RelayEvent.PEER_CONNECTED, ({peerId}) => sourceIds.has(peerId));
   forwardEvent(RelayEvent.PEER_CLOSED, ({peerId}) => sourceIds.delete(peerId));
   forwardEvent(RelayEvent.SIGNAL_CHANGED, ({sourceId}) =>
     sourceIds.has(sourceId),

@@ -2,8 +2,6 @@ import {ChildEvent} from './childSupervisor.js';
 
 export const RelayEvent = Object.freeze({
   ...ChildEvent,
-  /** `{peerId}` */
-  PEER_CONNECTED: 'peerConnected',
   /** `{peerId, reason}`: the connection ended for a reason other than `closePeer`. */
   PEER_CLOSED: 'peerClosed',
   /** `{sourceId, hasSignal}`; a source starts without signal. */

@@ -26,7 +26,6 @@ export function createEndpoint({
   configuration,
   connectionQueue,
   uplink,
-  onOpen,
   onEnd,
 }) {
   let connection = null;
@@ -54,7 +53,6 @@ export function createEndpoint({
         onOpen: ignoreAfterClose(() => {
           connectDeadlineMs = Infinity;
           nextReportAtMs = 0;
-          onOpen();
         }),
         onMessage: ignoreAfterClose(message =>
           uplink.receiveMessage(message, performance.now()),

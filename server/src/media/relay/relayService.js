@@ -48,7 +48,7 @@ export async function startRelayService({port, bindAddress}, emitEvent) {
     router.removeSender(sourceId);
   }
 
-  function addEndpoint(sourceId, {onOpen, onEnd, ...uplinkOptions}) {
+  function addEndpoint(sourceId, {onEnd, ...uplinkOptions}) {
     function endConnection(reason) {
       onEnd?.(reason);
       closeSource(sourceId);
@@ -65,7 +65,6 @@ export async function startRelayService({port, bindAddress}, emitEvent) {
           emitEvent(RelayEvent.SIGNAL_CHANGED, {sourceId, hasSignal}),
         onFlood: () => endConnection('flood'),
       }),
-      onOpen: () => onOpen?.(),
       onEnd: endConnection,
     });
     endpoints.set(sourceId, endpoint);
@@ -92,7 +91,6 @@ export async function startRelayService({port, bindAddress}, emitEvent) {
             counters.forwardedPacketCount += 1;
           }
         }),
-        onOpen: () => emitEvent(RelayEvent.PEER_CONNECTED, {peerId}),
         onEnd: reason => emitEvent(RelayEvent.PEER_CLOSED, {peerId, reason}),
       });
       return endpoint.createOffer();
