@@ -24,7 +24,7 @@ export const startDeviceService = async (
     createKey('PROD'),
     createKey('CAMS'),
   ]);
-  harness.realtime.request = async () => ({ok: true});
+  harness.realtime.sendRequest = async () => ({ok: true});
   harness.panel.toggleArmed('PROD');
   useSessionStore.setState({user: {role}, serverProfile: {name: 'Studio A'}});
   updateSettings(settings);

@@ -24,7 +24,7 @@ const createSecureStorage = () => {
 /** An in-memory platform. Each adapter with `subscribe` also has `emitEvent`. */
 export const createFakePlatform = () => ({
   isDebugBuild: false,
-  vibrate: jest.fn(),
+  playVibration: jest.fn(),
   webrtc: {
     createPeerConnection: jest.fn(),
     openMicrophone: jest.fn(async () => ({enabled: false})),
@@ -50,7 +50,7 @@ export const createFakePlatform = () => ({
     start: createAsyncMock(),
     stop: jest.fn(),
     selectRoute: createAsyncMock(),
-    reactivate: createAsyncMock(true),
+    reactivateSession: createAsyncMock(true),
   },
   backgroundService: {showStatus: createAsyncMock(), stop: createAsyncMock()},
   bluetooth: {

@@ -21,7 +21,7 @@ export const createFakeRealtime = () => {
     subscribe: (eventName, listener) =>
       getSource(eventName).subscribe(listener),
     emitEvent: (eventName, payload) => getSource(eventName).emitEvent(payload),
-    request: (eventName, payload) =>
+    sendRequest: (eventName, payload) =>
       new Promise((resolve, reject) =>
         isConnected
           ? pendingRequests.push({eventName, payload, resolve, reject})

@@ -86,13 +86,6 @@ const test = baseTest.extend({
 // The log names the relay's process id.
 test.use({serverEnv: {LOG_LEVEL: 'info'}});
 
-const findRelayPid = ({output}) =>
-  JSON.parse(
-    output.stdout
-      .split('\n')
-      .find(line => line.includes('"child":"audio relay"')),
-  ).childPid;
-
 const expectMicrophoneClosed = device =>
   expect.poll(device.isMicrophoneOpen, {intervals: [100]}).toBe(false);
 
@@ -130,7 +123,7 @@ for (const [fault, signal] of [
   }) => {
     const conversation = await startConversation();
     const {anchor, director} = conversation;
-    process.kill(findRelayPid(server), signal);
+    process.kill(server.findChildPid('audio relay'), signal);
     await conversation.sendMessage();
     await expectMicrophoneClosed(anchor);
     await director.waitForEvent(ServerEvent.TALK_REVOKED);

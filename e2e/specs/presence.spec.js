@@ -39,7 +39,7 @@ test('presence shows who is online, who talks on which channel, and where they a
   await expect(tile).toContainText('Offline');
 
   const camera = await connectPeer(users.camera, {withMedia: false});
-  await camera.request(ClientEvent.PRESENCE_SET, {
+  await camera.sendRequest(ClientEvent.PRESENCE_SET, {
     locationLabel: '<i>Jib</i> 🎥',
   });
   await expect(tile).toContainText('Online');

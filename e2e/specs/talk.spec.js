@@ -115,7 +115,7 @@ test('a hold outlasts 100 presence updates and an edit that adds, renames and re
 
   for (let updateIndex = 0; updateIndex < 100; updateIndex++) {
     const locationLabel = `Position ${updateIndex}`;
-    await runners[updateIndex % runners.length].request('presence:set', {
+    await runners[updateIndex % runners.length].sendRequest('presence:set', {
       locationLabel,
     });
     await producer.waitForEvent('presence:update', update =>

@@ -10,7 +10,7 @@ const MEDIA_FLAGS = [
   '--disable-quic',
 ];
 
-export const findChromium = () => {
+const findChromium = () => {
   const executablePath = which.sync(process.env.CHROMIUM_PATH ?? 'chromium', {
     nothrow: true,
   });

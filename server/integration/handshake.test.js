@@ -88,9 +88,9 @@ test('a client with default options connects, and need not wait for acknowledgem
 test('null is accepted in place of an omitted payload or replyUserId', async context => {
   const {director} = await startShow(context);
   const {replyUserId} = await director.waitForEvent('talk:state');
-  assert.equal((await director.request('media:connect', null)).ok, true);
+  assert.equal((await director.sendRequest('media:connect', null)).ok, true);
   assert.deepEqual(
-    await director.request('talk:start', {
+    await director.sendRequest('talk:start', {
       keyIds: [director.getKeyId('PROD')],
       panelVersion: director.panel.version,
       replyUserId,
@@ -103,7 +103,7 @@ test('a socket listens to every key until its first listen:set', async context =
   const {director, camera} = await startShow(context);
   const client = await openSocket(context, camera.session);
   await director.startTalk('PROD');
-  await client.request('media:connect', {});
+  await client.sendRequest('media:connect', {});
   const {slots} = await client.waitForEvent('media:slots');
   assert.ok(slots.some(({sourceId}) => sourceId === director.userId));
 });
@@ -173,7 +173,7 @@ test('a key that is removed during the handshake opens nothing', async context =
     editPanel(server, camera, () => []),
   );
   const client = await openSocket(context, camera.session);
-  const response = await client.request('talk:start', {
+  const response = await client.sendRequest('talk:start', {
     keyIds: [camera.getKeyId('PROD')],
     panelVersion: camera.panel.version,
   });

@@ -40,7 +40,7 @@ test('audio, key presses, ducking, calls and media set-up work without the datab
   await camera.startTalk('PROD');
 
   database.setMode('drop');
-  const pendingSave = director.request('presence:set', {
+  const pendingSave = director.sendRequest('presence:set', {
     locationLabel: 'Gallery',
   });
   await director.startTalk('anchor');
@@ -61,7 +61,7 @@ test('audio, key presses, ducking, calls and media set-up work without the datab
 
   database.setMode('forward');
   assert.deepEqual(
-    await camera.request('presence:set', {locationLabel: 'Stage'}),
+    await camera.sendRequest('presence:set', {locationLabel: 'Stage'}),
     {ok: true},
   );
 });

@@ -264,7 +264,7 @@ test('logs are JSON lines without passwords, tokens, tickets or message text', a
 
   const body = randomUUID();
   const sendMessage = () =>
-    client.request(ClientEvent.CHAT_SEND, {
+    client.sendRequest(ClientEvent.CHAT_SEND, {
       id: randomUUID(),
       threadKind: 'channel',
       threadId: channels.PROD.id,

@@ -64,7 +64,7 @@ test('presence is a snapshot on connect, and a press then sends only the talker'
     'PROD',
   ]);
 
-  await director.request('presence:set', {locationLabel: 'Gallery'});
+  await director.sendRequest('presence:set', {locationLabel: 'Gallery'});
   await waitForPresence(runner, user => user.locationLabel === 'Gallery');
   await director.startTalk('PROD');
   const update = await waitForPresence(runner, user => user.talking);
@@ -119,9 +119,9 @@ test('a location label is stored as typed, refused when empty or too long, and r
   const getStoredLabel = async () =>
     (await server.services.users.getUser(director.userId)).locationLabel;
   const label = '<b>舞台 🎥</b>';
-  await director.request('presence:set', {locationLabel: label});
+  await director.sendRequest('presence:set', {locationLabel: label});
   for (const locationLabel of [' ', 'x'.repeat(41)]) {
-    const {code, field} = await director.request('presence:set', {
+    const {code, field} = await director.sendRequest('presence:set', {
       locationLabel,
     });
     assert.deepEqual(
@@ -130,7 +130,7 @@ test('a location label is stored as typed, refused when empty or too long, and r
     );
   }
   assert.equal(await getStoredLabel(), label);
-  await director.request('presence:set', {locationLabel: null});
+  await director.sendRequest('presence:set', {locationLabel: null});
   assert.equal(await getStoredLabel(), '');
 });
 

@@ -43,14 +43,12 @@ async function startRecordedShow(context, {minDurationMs = 600, env} = {}) {
     channels.PROD,
     ({durationMs}) => durationMs >= minDurationMs,
   );
-  const readLoggedPid = name =>
-    Number(server.output.stdout.match(new RegExp(`"${name}":(\\d+)`))[1]);
   return {
     server,
     channel: channels.PROD,
     recording,
-    recorderPid: readLoggedPid('recorderPid'),
-    relayPid: readLoggedPid('relayPid'),
+    recorderPid: server.findChildPid('recorder'),
+    relayPid: server.findChildPid('audio relay'),
     waitForLiveAudio: () =>
       waitUntil(async () => (await listener.measureToneDb(TONE_HZ)) > -23),
   };

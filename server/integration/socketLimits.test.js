@@ -43,7 +43,7 @@ const startShow = context =>
 /** Sends `count` events at once, and returns the distinct outcomes: 'ok' or an error code. */
 const sendBurst = async (client, count, event, payload) => {
   const responses = await Promise.all(
-    Array.from({length: count}, () => client.request(event, payload)),
+    Array.from({length: count}, () => client.sendRequest(event, payload)),
   );
   return new Set(responses.map(({code = 'ok'}) => code));
 };

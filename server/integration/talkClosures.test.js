@@ -98,12 +98,12 @@ for (const {cause, closeTalk, expectedEvent} of CLOSURES) {
 test("another user's key id opens no talk and no listen", async context => {
   const {talker, listener} = await startShow(context);
   const foreignKeyId = listener.getKeyId('CAM');
-  const response = await talker.request('talk:start', {
+  const response = await talker.sendRequest('talk:start', {
     keyIds: [talker.getKeyId('PROD'), foreignKeyId],
     panelVersion: talker.panel.version,
   });
   assert.equal(response.code, 'unknown_key');
-  await talker.request('listen:set', {keyIds: [foreignKeyId]});
+  await talker.sendRequest('listen:set', {keyIds: [foreignKeyId]});
   await Promise.all([
     expectTones(listener, [CONTROL_HZ]),
     expectTones(talker, []),
@@ -114,7 +114,7 @@ test('Reply opens nothing toward someone who has not talked directly to the user
   const {talker, listener} = await startShow(context);
   await listener.startTalk('PROD');
   for (const replyUserId of [listener.userId, undefined]) {
-    const response = await talker.request('talk:start', {
+    const response = await talker.sendRequest('talk:start', {
       keyIds: ['reply'],
       panelVersion: talker.panel.version,
       replyUserId,
@@ -186,7 +186,7 @@ test('a new media connection ends the talk of the previous one', async context =
 
 test('talk on a media connection that never delivers a packet is revoked', async context => {
   const {talker} = await startShow(context);
-  await talker.request('media:connect', {});
+  await talker.sendRequest('media:connect', {});
   await talker.startTalk('PROD');
   assert.equal(
     (await talker.waitForEvent('talk:revoked')).reason,

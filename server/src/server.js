@@ -59,7 +59,6 @@ export async function startServer(config) {
         url,
         consoleUrl: `${url}/console/`,
         media: config.media,
-        relayPid: services.relay.getPid(),
       },
       'Cuedial is ready',
     );

@@ -20,7 +20,7 @@ export const addChatRequests = client => ({
 
   /** Resolves to the acknowledgement, whether or not it is `ok`. */
   sendMessage: (thread, body, id = randomUUID()) =>
-    client.request(ClientEvent.CHAT_SEND, {...thread, id, body}),
+    client.sendRequest(ClientEvent.CHAT_SEND, {...thread, id, body}),
 
   listMessages: (thread, query) =>
     client.api.get(

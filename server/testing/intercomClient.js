@@ -26,7 +26,7 @@ export const connectIntercomClient = async (
   const socketClient = await connectSocket(server.url, session.accessToken);
 
   const sendEvent = async (event, payload) => {
-    const response = await socketClient.request(event, payload);
+    const response = await socketClient.sendRequest(event, payload);
     if (!response.ok) {
       throw new ProtocolError(response.code, response.message);
     }

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import {Decoder} from '@evan/opus';
 import {BufferSource, EncodedPacketSink, Input, OGG} from 'mediabunny';
-import {SAMPLE_RATE_HZ, SAMPLES_PER_MS} from '../src/media/rtp/rtpPacket.js';
-import {computeToneAmplitude} from './toneMeter.js';
+import {SAMPLES_PER_MS} from '../src/media/rtp/rtpPacket.js';
+import {computeToneAmplitude, decodePayloads} from './toneMeter.js';
 
 const TONE_LEVEL_DB = -20;
 const TONE_TOLERANCE_DB = 3;
@@ -63,13 +62,9 @@ export function createAudioProbe(samples, startMs = 0) {
 export async function decodeOggOpus(bytes, startMs) {
   const input = new Input({formats: [OGG], source: new BufferSource(bytes)});
   const sink = new EncodedPacketSink(await input.getPrimaryAudioTrack());
-  const decoder = new Decoder({channels: 1, sample_rate: SAMPLE_RATE_HZ});
-  const chunks = [];
+  const payloads = [];
   for await (const packet of sink.packets()) {
-    chunks.push(Buffer.from(decoder.decode(packet.data)));
+    payloads.push(packet.data);
   }
-  return createAudioProbe(
-    new Int16Array(new Uint8Array(Buffer.concat(chunks)).buffer),
-    startMs,
-  );
+  return createAudioProbe(decodePayloads({payloads}), startMs);
 }

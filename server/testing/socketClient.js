@@ -34,7 +34,7 @@ export const connectSocket = async (url, token) => {
     listPayloads,
 
     /** Resolves to the acknowledgement, whether or not it is `ok`. */
-    request: (event, payload) =>
+    sendRequest: (event, payload) =>
       socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck(event, payload),
 
     /** Resolves to the first matching payload in `events`, past or future. */

@@ -86,6 +86,13 @@ export const spawnTestServer = ({env: overrides} = {}) =>
       get output() {
         return script.output;
       },
+      /** Reads the process id of the first child `name` from the log. Needs `LOG_LEVEL=info`. */
+      findChildPid: name =>
+        JSON.parse(
+          script.output.stdout
+            .split('\n')
+            .find(line => line.includes(`"child":"${name}"`)),
+        ).childPid,
       kill: killProcess,
       async restart() {
         await killProcess();

@@ -20,7 +20,8 @@ export function computeToneAmplitude(samples, frequencyHz) {
   return (2 * Math.hypot(real, imaginary)) / samples.length / 32768;
 }
 
-function decodeCapture({warmUpPayloads, payloads}) {
+/** Decodes Opus `payloads` to 16-bit samples. `warmUpPayloads` only prime the decoder. */
+export function decodePayloads({payloads, warmUpPayloads = []}) {
   const decoder = new Decoder({channels: 1, sample_rate: SAMPLE_RATE_HZ});
   warmUpPayloads.forEach(payload => decoder.decode(payload));
   const chunks = payloads.map(payload => Buffer.from(decoder.decode(payload)));
@@ -64,7 +65,7 @@ export function createToneMeter() {
       measurements.delete(captureBySsrc);
       let amplitude = 0;
       for (const capture of captureBySsrc.values()) {
-        amplitude += computeToneAmplitude(decodeCapture(capture), frequencyHz);
+        amplitude += computeToneAmplitude(decodePayloads(capture), frequencyHz);
       }
       return Math.max(SILENCE_DB, 20 * Math.log10(amplitude));
     },

@@ -1,6 +1,6 @@
 /** Buttons replay a stale state after a connection, so presses in this window are discarded. */
-export const CONNECT_IGNORE_MS = 500;
-export const MIN_PRESS_MS = 50;
+const CONNECT_IGNORE_MS = 500;
+const MIN_PRESS_MS = 50;
 
 export const ButtonEdge = Object.freeze({PRESS: 'press', RELEASE: 'release'});
 

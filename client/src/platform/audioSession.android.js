@@ -77,7 +77,7 @@ export function createAudioSession() {
       await InCallManager.chooseAudioRoute(DEVICE_BY_ROUTE[route]);
     },
 
-    async reactivate() {
+    async reactivateSession() {
       if (!(await requestFocus()) || !isStarted) {
         return false;
       }

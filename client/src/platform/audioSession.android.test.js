@@ -103,10 +103,10 @@ test('reactivation restarts the library only once the focus is granted', async (
   nativeModule.requestAudioFocusJS.mockResolvedValueOnce(
     'AUDIOFOCUS_REQUEST_FAILED',
   );
-  expect(await audioSession.reactivate()).toBe(false);
+  expect(await audioSession.reactivateSession()).toBe(false);
   expect(nativeModule.stop).not.toHaveBeenCalled();
 
-  expect(await audioSession.reactivate()).toBe(true);
+  expect(await audioSession.reactivateSession()).toBe(true);
   expect(nativeModule.stop.mock.invocationCallOrder[0]).toBeLessThan(
     nativeModule.start.mock.invocationCallOrder[1],
   );

@@ -36,7 +36,7 @@ export function createAudioSession() {
     start: () => AudioSessionModule.start(),
     stop: () => AudioSessionModule.stop(),
     selectRoute: route => AudioSessionModule.selectRoute(route),
-    reactivate: () => AudioSessionModule.reactivate(),
+    reactivateSession: () => AudioSessionModule.reactivateSession(),
 
     subscribe(listener) {
       const parseRoute = createRouteParser();

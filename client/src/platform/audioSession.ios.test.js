@@ -42,7 +42,7 @@ afterEach(() => unsubscribe());
 test('calls only methods that the native module exports', async () => {
   await audioSession.start();
   await audioSession.selectRoute('wired');
-  expect(await audioSession.reactivate()).toBe(true);
+  expect(await audioSession.reactivateSession()).toBe(true);
   audioSession.stop();
   expect(NativeModules.AudioSessionModule.selectRoute).toHaveBeenCalledWith(
     'wired',

@@ -16,7 +16,7 @@ export function createNativePlatform({sentryDsn}) {
     // First, so that it reports a failure in the adapters that follow.
     crashReporter: createCrashReporter({dsn: sentryDsn}),
     isDebugBuild: __DEV__,
-    vibrate: patternMs => Vibration.vibrate(patternMs),
+    playVibration: patternMs => Vibration.vibrate(patternMs),
     appState,
     audioSession: createAudioSession(),
     backgroundService: createBackgroundService(),

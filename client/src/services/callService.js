@@ -47,7 +47,7 @@ export const createCallService = ({platform, realtime, notices}) => {
   realtime.subscribe(ServerEvent.CALL, call => {
     const keyIds = call.keyIds.filter(findPanelKey);
     keyIds.forEach(keyId => startFlash(keyId, call.fromUserId));
-    platform.vibrate(VIBRATION_PATTERN_MS);
+    platform.playVibration(VIBRATION_PATTERN_MS);
     const isFlashVisible = [...keyDisplays].some(({isKeyVisible}) =>
       keyIds.some(isKeyVisible),
     );
@@ -64,9 +64,12 @@ export const createCallService = ({platform, realtime, notices}) => {
         return;
       }
       try {
-        const {recipientCount} = await realtime.request(ClientEvent.CALL_SEND, {
-          keyId,
-        });
+        const {recipientCount} = await realtime.sendRequest(
+          ClientEvent.CALL_SEND,
+          {
+            keyId,
+          },
+        );
         notices.showNotice(
           recipientCount === 0
             ? {title: `Nobody on ${key.label} is online`, tone: 'warning'}

@@ -6,7 +6,7 @@ export const createLocationService = ({realtime, notices}) => {
   /** Stores the label on the server, which announces it in presence. `null` removes the label. */
   const saveLocationLabel = async locationLabel => {
     const submittedDraft = draft;
-    await realtime.request(ClientEvent.PRESENCE_SET, {locationLabel});
+    await realtime.sendRequest(ClientEvent.PRESENCE_SET, {locationLabel});
     if (draft === submittedDraft) {
       draft = null;
     }

@@ -2,33 +2,33 @@ import {ClientEvent} from '@cuedial/protocol';
 import {createLocationService} from './locationService';
 
 const createService = () => {
-  const request = jest.fn().mockResolvedValue({});
+  const sendRequest = jest.fn().mockResolvedValue({});
   const showNotice = jest.fn();
   const location = createLocationService({
-    realtime: {request},
+    realtime: {sendRequest},
     notices: {showNotice},
   });
-  return {location, request, showNotice};
+  return {location, sendRequest, showNotice};
 };
 
 test.each([
   [' Gallery ', 'Gallery'],
   ['', null],
 ])('the draft %j is submitted once, as %j', async (draft, locationLabel) => {
-  const {location, request} = createService();
+  const {location, sendRequest} = createService();
 
   location.setDraft(draft);
   await location.submitDraft();
   await location.submitDraft();
 
-  expect(request.mock.calls).toEqual([
+  expect(sendRequest.mock.calls).toEqual([
     [ClientEvent.PRESENCE_SET, {locationLabel}],
   ]);
 });
 
 test('a failed submission is reported, and keeps the draft until sign-out', async () => {
-  const {location, request, showNotice} = createService();
-  request.mockRejectedValue(new Error('Server not reachable'));
+  const {location, sendRequest, showNotice} = createService();
+  sendRequest.mockRejectedValue(new Error('Server not reachable'));
 
   location.setDraft('Gallery');
   await location.submitDraft();

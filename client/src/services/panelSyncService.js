@@ -36,7 +36,7 @@ export const createPanelSyncService = ({http, realtime}) => {
     const keyIds = getListeningKeys(useSettingsStore.getState(), panel).map(
       key => key.id,
     );
-    realtime.request(ClientEvent.LISTEN_SET, {keyIds}).catch(error => {
+    realtime.sendRequest(ClientEvent.LISTEN_SET, {keyIds}).catch(error => {
       // Both a connect and a panel refresh send the listen state again.
       if (error.code !== ErrorCode.UNAVAILABLE) {
         scheduleRefresh();

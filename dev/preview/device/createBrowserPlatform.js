@@ -15,7 +15,7 @@ export const createBrowserPlatform = ({
   const checkMicrophone = async () => hardware.getState().hasMicrophoneAccess;
   return {
     isDebugBuild: true,
-    vibrate: () =>
+    playVibration: () =>
       indicators.setState(({vibrationCount}) => ({
         vibrationCount: vibrationCount + 1,
       })),

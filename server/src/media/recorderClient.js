@@ -50,10 +50,6 @@ export function createRecorderClient({directory, logger}) {
         heartbeatTimeoutMs: CHILD_TIMEOUT_MS,
         closeTimeoutMs: CHILD_TIMEOUT_MS,
       });
-      const logStart = () =>
-        logger.info({recorderPid: child.getPid()}, 'Recorder started');
-      logStart();
-      child.on(ChildEvent.RESTARTED, logStart);
       return child.on(ChildEvent.EXITED, () => {
         reportFault(CRASH_MESSAGE);
         emitter.emit(RecorderEvent.EXITED);

@@ -6,6 +6,6 @@ export const RelayEvent = Object.freeze({
   PEER_CLOSED: 'peerClosed',
   /** `{sourceId, hasSignal}`; a source starts without signal. */
   SIGNAL_CHANGED: 'signalChanged',
-  /** `{tapId, sourceId, sequenceNumber, timestamp, payload, receivedAt}`, in epoch milliseconds. */
+  /** `{tapId, sourceId, timestamp, payload, receivedAt}`, in epoch milliseconds. */
   TAP_PACKET: 'tapPacket',
 });

@@ -48,7 +48,7 @@ export const createMediaService = ({platform, realtime, microphone, mixer}) => {
   };
 
   const negotiateConnection = async attempt => {
-    const offer = await realtime.request(ClientEvent.MEDIA_CONNECT, {});
+    const offer = await realtime.sendRequest(ClientEvent.MEDIA_CONNECT, {});
     if (attempt !== currentAttempt) {
       return;
     }
@@ -68,7 +68,7 @@ export const createMediaService = ({platform, realtime, microphone, mixer}) => {
     }
     mixer.setOutputs(attempt.connection.getOutputs());
     closeRetiredConnections();
-    await realtime.request(ClientEvent.MEDIA_ANSWER, {sdp});
+    await realtime.sendRequest(ClientEvent.MEDIA_ANSWER, {sdp});
   };
 
   const reconnectMedia = () => {

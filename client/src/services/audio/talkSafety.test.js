@@ -26,20 +26,22 @@ const editKey = async (harness, keyId, getReplacementKeys) => {
 // Each operation resolves to 'opening' if it is a deliberate request to talk, and to 'closure' if
 // it must end all talk.
 const OPERATIONS = {
-  press: ({talk}, {controlId}) => talk.pressControl(controlId) ?? 'opening',
-  toggle: ({talk}, {controlId}) => talk.toggleControl(controlId) ?? 'opening',
+  pressControl: ({talk}, {controlId}) =>
+    talk.pressControl(controlId) ?? 'opening',
+  toggleControl: ({talk}, {controlId}) =>
+    talk.toggleControl(controlId) ?? 'opening',
   pressButton: ({talk}) => talk.setButtonPressed(true) ?? 'opening',
   resumeVox: ({talk}) => talk.resumeVox() ?? 'opening',
-  release: ({talk}, {controlId}) => talk.releaseControl(controlId),
-  cancel: ({talk}, {controlId}) => talk.cancelControl(controlId),
+  releaseControl: ({talk}, {controlId}) => talk.releaseControl(controlId),
+  cancelControl: ({talk}, {controlId}) => talk.cancelControl(controlId),
   releaseButton: ({talk}) => talk.setButtonPressed(false),
   setVoice: ({talk}, {flag}) => talk.setVoiceActive(flag),
   toggleArmed: ({panel}, {keyId}) => panel.toggleArmed(keyId),
   setAppActive: ({platform}, {flag}) =>
     platform.appState.emitEvent({isActive: flag}),
   advanceTime: (_harness, {flag}) => jest.advanceTimersByTime(flag ? 400 : 100),
-  acknowledge: harness => harness.acknowledgeRequests(),
-  recover: harness => {
+  acknowledgeRequests: harness => harness.acknowledgeRequests(),
+  restoreAvailability: harness => {
     useAudioStore.setState({isInterrupted: false});
     return harness.realtime.isConnected() || harness.setOnline(true);
   },
@@ -58,10 +60,11 @@ const OPERATIONS = {
   toggleCanTalk: async (harness, {keyId}) =>
     (await editKey(harness, keyId, key => ({...key, canTalk: !key.canTalk})))
       ?.canTalk && 'closure',
-  disconnect: harness => harness.setOnline(false) ?? 'closure',
-  interrupt: () => useAudioStore.setState({isInterrupted: true}) ?? 'closure',
-  stop: ({talk}) => talk.stopTalk() ?? 'closure',
-  revoke: ({realtime}) =>
+  dropConnection: harness => harness.setOnline(false) ?? 'closure',
+  interruptAudio: () =>
+    useAudioStore.setState({isInterrupted: true}) ?? 'closure',
+  stopTalk: ({talk}) => talk.stopTalk() ?? 'closure',
+  revokeTalk: ({realtime}) =>
     realtime.emitEvent(ServerEvent.TALK_REVOKED, {
       reason: TalkRevokedReason.ADMINISTRATOR,
     }) ?? 'closure',
@@ -71,11 +74,11 @@ const stepArbitrary = fc.record({
   name: fc.oneof(
     fc.constantFrom(...Object.keys(OPERATIONS)),
     fc.constantFrom(
-      'press',
-      'release',
+      'pressControl',
+      'releaseControl',
       'toggleArmed',
-      'acknowledge',
-      'recover',
+      'acknowledgeRequests',
+      'restoreAvailability',
     ),
   ),
   controlId: fc.constantFrom(...KEY_IDS, CENTRE_CONTROL_ID),

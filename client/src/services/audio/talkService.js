@@ -83,7 +83,7 @@ export const createTalkService = ({
     const wasLive = useTalkStore.getState().openKeyIds.length > 0;
     stopTalk();
     if (wasLive) {
-      platform.vibrate(CLOSURE_VIBRATION_MS);
+      platform.playVibration(CLOSURE_VIBRATION_MS);
       hideClosureNotice = notices.showNotice({
         title: 'Microphone closed',
         detail: reason,

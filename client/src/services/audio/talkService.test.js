@@ -104,7 +104,7 @@ test.each([
       openKeyIds: [],
       isVoxSuspended: true,
     });
-    expect(harness.platform.vibrate).toHaveBeenCalledTimes(1);
+    expect(harness.platform.playVibration).toHaveBeenCalledTimes(1);
     expect(harness.notices.showNotice.mock.calls).toMatchObject([
       [{detail: reason}],
     ]);

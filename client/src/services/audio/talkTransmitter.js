@@ -36,7 +36,7 @@ export const createTalkTransmitter = ({
       updateMicrophone();
     }, STOP_GRACE_MS);
     try {
-      await realtime.request(ClientEvent.TALK_STOP, {keyIds, immediate});
+      await realtime.sendRequest(ClientEvent.TALK_STOP, {keyIds, immediate});
     } catch {
       // The server may still have `keyIds` open. It ends a socket's talk when the socket closes.
       if (realtime.isConnected()) {
@@ -60,7 +60,7 @@ export const createTalkTransmitter = ({
       if (openedKeyIds.length > 0) {
         updateMicrophone();
         realtime
-          .request(ClientEvent.TALK_START, {
+          .sendRequest(ClientEvent.TALK_START, {
             keyIds: openedKeyIds,
             panelVersion,
             replyUserId,

@@ -76,7 +76,7 @@ export const createMessageQueue = ({
     const {id, threadKind, threadId, body} = message;
     isSending = true;
     const {message: storedMessage, error} = await realtime
-      .request(ClientEvent.CHAT_SEND, {id, threadKind, threadId, body})
+      .sendRequest(ClientEvent.CHAT_SEND, {id, threadKind, threadId, body})
       .catch(requestError => ({error: requestError}));
     isSending = false;
     if (isClosed) {

@@ -31,7 +31,7 @@ export const createAudioSessionService = ({platform, talk, media}) => {
     }
     clearTimeout(retryTimer);
     attempted.isReactivating = true;
-    const isActive = await audioSession.reactivate().catch(() => false);
+    const isActive = await audioSession.reactivateSession().catch(() => false);
     attempted.isReactivating = false;
     if (attempted !== interruption) {
       return;

@@ -31,7 +31,7 @@ test('an interruption closes latched talk, which stays closed after it', async (
 });
 
 test('without an end event, reactivation is retried every second until it succeeds', async () => {
-  audioSession.reactivate
+  audioSession.reactivateSession
     .mockResolvedValueOnce(false)
     .mockRejectedValueOnce(new Error('Session is busy'));
   audioSession.emitEvent({type: 'interruptionBegan'});
@@ -39,13 +39,13 @@ test('without an end event, reactivation is retried every second until it succee
   expect(isInterrupted()).toBe(true);
   await advanceTime(5000);
   expect(isInterrupted()).toBe(false);
-  expect(audioSession.reactivate).toHaveBeenCalledTimes(3);
+  expect(audioSession.reactivateSession).toHaveBeenCalledTimes(3);
 });
 
 test('an interruption whose end will be reported is cut short only by a return to the app', async () => {
   audioSession.emitEvent({type: 'interruptionBegan', isEndReported: true});
   await advanceTime(60000);
-  expect(audioSession.reactivate).not.toHaveBeenCalled();
+  expect(audioSession.reactivateSession).not.toHaveBeenCalled();
 
   harness.platform.appState.emitEvent({isActive: true});
   await advanceTime();
@@ -63,7 +63,7 @@ test('a late reactivation does not end a newer interruption', async () => {
 test('an end event without an interruption, which iOS sends on every unlock, keeps the latch', async () => {
   audioSession.emitEvent({type: 'interruptionEnded'});
   await advanceTime();
-  expect(audioSession.reactivate).not.toHaveBeenCalled();
+  expect(audioSession.reactivateSession).not.toHaveBeenCalled();
   expect(harness.isMicrophoneOpen()).toBe(true);
 });
 
@@ -81,6 +81,6 @@ test('stopping ends the session and the retries', async () => {
   harness.stopService();
   await advanceTime(5000);
   expect(audioSession.stop).toHaveBeenCalled();
-  expect(audioSession.reactivate).not.toHaveBeenCalled();
+  expect(audioSession.reactivateSession).not.toHaveBeenCalled();
   expect(isInterrupted()).toBe(false);
 });

@@ -106,7 +106,7 @@ export const createRealtimeService = ({platform, credentials}) => {
     },
 
     /** Sends a `ClientEvent` now or never. Resolves to its acknowledgement. */
-    async request(eventName, payload) {
+    async sendRequest(eventName, payload) {
       if (!isConnected()) {
         throw createUnavailableError();
       }

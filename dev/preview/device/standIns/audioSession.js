@@ -39,6 +39,6 @@ export const createAudioSession = hardware => {
     },
     stop,
     selectRoute: async route => applyRoute(route),
-    reactivate: async () => !hardware.getState().hasPhoneCall,
+    reactivateSession: async () => !hardware.getState().hasPhoneCall,
   };
 };

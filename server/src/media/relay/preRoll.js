@@ -14,7 +14,7 @@ export function createPreRoll() {
   const selectRecentFrames = nowMs =>
     frames.filter(frame => nowMs - frame.receivedAtMs < PRE_ROLL_MS);
 
-  function reset({isMuted}) {
+  function discardFrames({isMuted}) {
     frames.length = 0;
     hasSeenMute = isMuted;
   }
@@ -25,7 +25,7 @@ export function createPreRoll() {
         return;
       }
       if (frame.audioLevel === MUTED_AUDIO_LEVEL) {
-        reset({isMuted: true});
+        discardFrames({isMuted: true});
       } else if (hasSeenMute) {
         frames = [...selectRecentFrames(frame.receivedAtMs), frame];
       }
@@ -34,10 +34,10 @@ export function createPreRoll() {
     /** Removes and returns the held frames, oldest first. */
     takeFrames(nowMs) {
       const recentFrames = selectRecentFrames(nowMs);
-      reset({isMuted: false});
+      discardFrames({isMuted: false});
       return recentFrames;
     },
 
-    reset,
+    discardFrames,
   };
 }

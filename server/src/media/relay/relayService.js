@@ -33,7 +33,6 @@ export async function startRelayService({port, bindAddress}, emitEvent) {
       emitEvent(RelayEvent.TAP_PACKET, {
         tapId,
         sourceId,
-        sequenceNumber: frame.index & 0xffff,
         timestamp: frame.timestamp,
         payload: frame.payload,
         receivedAt:

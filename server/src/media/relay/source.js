@@ -77,14 +77,14 @@ export function createSource() {
     releaseGate(nowMs) {
       isOpen = false;
       tailEndsAtMs = nowMs + RELEASE_TAIL_MS;
-      preRoll.reset({isMuted});
+      preRoll.discardFrames({isMuted});
       expireTail(nowMs);
     },
 
     /** Closes at once. */
     closeGate() {
       isOpen = false;
-      preRoll.reset({isMuted: false});
+      preRoll.discardFrames({isMuted: false});
       deactivateOutputs();
     },
 
