@@ -1,8 +1,16 @@
 import {randomBytes} from 'node:crypto';
 import pg from 'pg';
 
-const maintenanceUrl =
-  process.env.DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/postgres';
+/** Returns DATABASE_URL with its database, which need not exist, replaced by `name`. */
+function buildDatabaseUrl(name) {
+  const url = new URL(
+    process.env.DATABASE_URL || 'postgres://postgres@127.0.0.1:5432',
+  );
+  url.pathname = name;
+  return url.href;
+}
+
+const maintenanceUrl = buildDatabaseUrl('postgres');
 
 /** Runs one statement on a connection of its own and returns the rows. */
 export async function queryDatabase(databaseUrl, sql, values) {
@@ -26,10 +34,8 @@ export async function createTestDatabase() {
       );
     },
   );
-  const url = new URL(maintenanceUrl);
-  url.pathname = name;
   return {
-    url: url.href,
+    url: buildDatabaseUrl(name),
     drop: () =>
       queryDatabase(
         maintenanceUrl,
